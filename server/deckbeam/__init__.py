@@ -1,0 +1,1 @@
+"""The Deckbeam generation server."""

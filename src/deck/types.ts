@@ -36,7 +36,7 @@ export interface SlideContent {
 /** A slide's position is its index in the deck's `slides` array. */
 export interface Slide extends SlideContent {
   id: string;
-  /** Relative to the document directory, because iOS changes the container path on update. */
+  /** Relative to the photo directory, because iOS changes the container path on update. */
   photoUri: string | null;
   uncheckedClaims: ClaimType[];
 }

@@ -1,0 +1,97 @@
+import { buildSearchKey } from '@/deck/search';
+import type { Deck, DeckDocument, Slide } from '@/deck/types';
+
+import type { Database } from './database';
+import { buildSlideStatements, querySlides } from './slideRows';
+import { buildUpsert } from './upsert';
+
+const DECK_COLUMNS = [
+  'id',
+  'title',
+  'topic',
+  'language',
+  'style',
+  'accentHex',
+  'length',
+  'status',
+  'createdAt',
+  'updatedAt',
+  'generationCount',
+] as const;
+
+export interface DeckSummary extends Deck {
+  slideCount: number;
+}
+
+export class DeckRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns up to `limit` decks whose title contains `query`, last edited first. */
+  listDecks(query: string, limit: number, offset: number): Promise<DeckSummary[]> {
+    return this.database.queryRows<DeckSummary>(
+      `SELECT ${DECK_COLUMNS.join()}, slideCount FROM decks WHERE instr(searchKey, ?) > 0
+       ORDER BY updatedAt DESC, id DESC LIMIT ? OFFSET ?`,
+      buildSearchKey(query),
+      limit,
+      offset
+    );
+  }
+
+  async countDecks(): Promise<number> {
+    const [{ deckCount }] = await this.database.queryRows<{ deckCount: number }>(
+      'SELECT count(*) AS deckCount FROM decks'
+    );
+    return deckCount;
+  }
+
+  async loadDocument(deckId: string): Promise<DeckDocument> {
+    const [deck] = await this.database.queryRows<Deck>(
+      `SELECT ${DECK_COLUMNS.join()} FROM decks WHERE id = ?`,
+      deckId
+    );
+    if (!deck) throw new Error(`No deck has deckId ${deckId}`);
+    return { deck, slides: await querySlides(this.database, deckId) };
+  }
+
+  async loadFirstSlide(deckId: string): Promise<Slide | null> {
+    const [slide] = await querySlides(this.database, deckId, 1);
+    return slide ?? null;
+  }
+
+  /**
+   * Writes the deck and its slides in one transaction. A slide is skipped if `storedSlides` has the
+   * same object at the same index.
+   */
+  saveDocument({ deck, slides }: DeckDocument, storedSlides: Slide[] = []): Promise<void> {
+    const deckRow = { ...deck, searchKey: buildSearchKey(deck.title), slideCount: slides.length };
+    return this.database.runTransaction(
+      buildUpsert('decks', [...DECK_COLUMNS, 'searchKey', 'slideCount'], [deckRow]),
+      ...buildSlideStatements(deck.id, slides, storedSlides)
+    );
+  }
+
+  deleteDeck(deckId: string): Promise<void> {
+    return this.database.runTransaction({
+      sql: 'DELETE FROM decks WHERE id = ?',
+      parameters: [deckId],
+    });
+  }
+
+  deleteAllDecks(): Promise<void> {
+    return this.database.runTransaction({ sql: 'DELETE FROM decks', parameters: [] });
+  }
+
+  markGeneratingDecksFailed(): Promise<void> {
+    return this.database.runTransaction({
+      sql: "UPDATE decks SET status = 'failed' WHERE status = 'generating'",
+      parameters: [],
+    });
+  }
+
+  async listPhotoUris(): Promise<string[]> {
+    const rows = await this.database.queryRows<{ photoUri: string }>(
+      'SELECT DISTINCT photoUri FROM slides WHERE photoUri IS NOT NULL'
+    );
+    return rows.map((row) => row.photoUri);
+  }
+}

@@ -1,0 +1,1 @@
+"""Writes a deck with a text model: the outline first, then the slides concurrently."""

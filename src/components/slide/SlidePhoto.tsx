@@ -1,0 +1,52 @@
+import { Image } from 'expo-image';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScenePhoto } from '@/scene/types';
+
+import { getFrameStyle } from './slideStyles';
+import { SlideText } from './SlideText';
+
+interface Props {
+  photo: ScenePhoto;
+  scale: number;
+  sourceUri?: string;
+}
+
+export function SlidePhoto({ photo, scale, sourceUri }: Props): ReactElement {
+  const { backgroundHex, iconFrame, iconHex, label } = photo.placeholder;
+  const frameStyle = {
+    ...getFrameStyle(photo.frame, scale),
+    borderRadius: photo.cornerRadius * scale,
+    backgroundColor: backgroundHex,
+  };
+
+  if (sourceUri) {
+    return (
+      <View style={[frameStyle, styles.clip]}>
+        <Image
+          source={{ uri: sourceUri }}
+          recyclingKey={sourceUri}
+          contentFit="cover"
+          accessibilityLabel={photo.altText}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <View style={frameStyle} />
+      <View style={getFrameStyle(iconFrame, scale)}>
+        <ImagePlus size={iconFrame.width * scale} color={iconHex} strokeWidth={1.5} />
+      </View>
+      <SlideText text={label} scale={scale} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+});

@@ -7,7 +7,8 @@ import type { SceneColor } from './types';
 
 extend([a11yPlugin]);
 
-export type Palette = Record<ColorRole | 'gradientEnd', SceneColor>;
+/** `baseAccent` is the presenter's color. `accent` differs only if that would be invisible. */
+export type Palette = Record<ColorRole | 'baseAccent' | 'gradientEnd', SceneColor>;
 
 /** The opacity of an accent shape that may lie behind text. */
 export const ACCENT_TINT_OPACITY = 0.07;
@@ -36,6 +37,7 @@ export function buildPalette(colors: StyleColors, accentHex: string): Palette {
     mutedText: { role: 'mutedText', hex: colors.mutedText },
     highlight: { role: 'highlight', hex: isAccentDark ? PALE_YELLOW : WHITE },
     onAccent: { role: 'onAccent', hex: onAccentHex },
+    baseAccent: { role: 'accent', hex: accentHex },
     accent,
     inverseAccent: ensureContrast(baseAccent, [colord(colors.text)], MIN_SHAPE_CONTRAST),
     accentText: ensureContrast(baseAccent, [colord(colors.surface), accentTint], MIN_TEXT_CONTRAST),

@@ -10,12 +10,15 @@ export const SLIDE_HEIGHT = 540;
 /** The input of a scene: a stored slide, or generated content that has no photo yet. */
 export type SceneSlide = SlideContent & { photoUri?: string | null };
 
-/** `x` is measured from the slide's left edge, also in a right-to-left deck. */
-export interface Frame {
-  x: number;
-  y: number;
+export interface Size {
   width: number;
   height: number;
+}
+
+/** `x` is measured from the slide's left edge, also in a right-to-left deck. */
+export interface Frame extends Size {
+  x: number;
+  y: number;
 }
 
 export type Direction = 'ltr' | 'rtl';

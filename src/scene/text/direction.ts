@@ -5,9 +5,21 @@ import type { Direction } from '../types';
 /** Invisible characters that have a strong direction in the Unicode Bidirectional Algorithm. */
 export const DIRECTION_MARKS: Record<Direction, string> = { ltr: '\u200E', rtl: '\u200F' };
 
-const RIGHT_TO_LEFT_PATTERN = /[\u0591-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const RIGHT_TO_LEFT_RANGES = '\u0591-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC';
+const LATIN_RANGES = 'A-Za-zÀ-ÖØ-öø-ž';
+const RIGHT_TO_LEFT_PATTERN = new RegExp(`[${RIGHT_TO_LEFT_RANGES}]`);
+/** Each pattern captures a run of its direction, with the spaces and punctuation inside it. */
+const RUN_PATTERNS: Record<Direction, RegExp> = {
+  ltr: new RegExp(`([${LATIN_RANGES}](?:[^${RIGHT_TO_LEFT_RANGES}]*[${LATIN_RANGES}0-9])?)`),
+  rtl: new RegExp(`([${RIGHT_TO_LEFT_RANGES}](?:[^${LATIN_RANGES}]*[${RIGHT_TO_LEFT_RANGES}])?)`),
+};
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*/gu;
 const STRONG_CHARACTER_PATTERN = /[\p{L}\u200E\u200F]/u;
+
+interface DirectionalRun {
+  text: string;
+  direction: Direction;
+}
 
 export function getLanguageDirection(language: LanguageCode): Direction {
   return isRightToLeft(language) ? 'rtl' : 'ltr';
@@ -41,4 +53,18 @@ export function forceDirection(text: string, direction: Direction): string {
     firstStrongCharacter === DIRECTION_MARKS.rtl ||
     RIGHT_TO_LEFT_PATTERN.test(firstStrongCharacter);
   return isRightToLeftFirst === (direction === 'rtl') ? text : DIRECTION_MARKS[direction] + text;
+}
+
+/** Splits `text` around the runs whose direction is opposite to `baseDirection`. */
+export function splitByDirection(text: string, baseDirection: Direction): DirectionalRun[] {
+  if (text !== '' && !RIGHT_TO_LEFT_PATTERN.test(text)) return [{ text, direction: 'ltr' }];
+
+  const oppositeDirection = baseDirection === 'rtl' ? 'ltr' : 'rtl';
+  return text
+    .split(RUN_PATTERNS[oppositeDirection])
+    .map((run, index) => ({
+      text: run,
+      direction: index % 2 === 0 ? baseDirection : oppositeDirection,
+    }))
+    .filter((run) => run.text !== '');
 }

@@ -1,0 +1,38 @@
+import { fetch } from 'expo/fetch';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createGenerationClient } from '@/api/generationClient';
+
+import type { AppServices } from './appServices';
+import { createStoreBilling } from './billing/storeBilling';
+import { deviceDisplay } from './display';
+import { deviceExportFiles } from './exportFiles';
+import { createFileStorage } from './fileStorage';
+import { readBundledFontFile } from './fontFiles';
+import { deviceLinks } from './links';
+import { deviceNetwork } from './network';
+import { devicePhotos } from './photos';
+import { deviceReminders } from './reminders';
+
+const DATABASE_NAME = 'deckbeam.db';
+
+export function createDeviceServices(apiUrl: string): AppServices {
+  return {
+    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    createId: randomUUID,
+    getDeviceLocales: getLocales,
+    readFontFile: readBundledFontFile,
+    generation: createGenerationClient(apiUrl, fetch),
+    network: deviceNetwork,
+    billing: createStoreBilling(),
+    reminders: deviceReminders,
+    links: deviceLinks,
+    display: deviceDisplay,
+    photos: devicePhotos,
+    photoFiles: createFileStorage('document', 'photos'),
+    thumbnailFiles: createFileStorage('cache', 'thumbnails'),
+    exportFiles: deviceExportFiles,
+  };
+}

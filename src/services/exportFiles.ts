@@ -1,0 +1,91 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
+
+export type ExportFormat = 'pptx' | 'pdf';
+
+export interface ExportFile {
+  uri: string;
+  fileName: string;
+  format: ExportFormat;
+}
+
+export interface ExportFileService {
+  writePptx(fileName: string, bytes: Uint8Array): Promise<ExportFile>;
+  writePdf(fileName: string, html: string): Promise<ExportFile>;
+  /** Resolves when the share sheet closes, whether or not the presenter chose a target. */
+  shareFile(file: ExportFile): Promise<void>;
+  /**
+   * Copies `file` to a directory that the presenter picks, and returns false if they cancel.
+   * Undefined where the share sheet already offers "Save to Files".
+   */
+  saveToDevice?: (file: ExportFile) => Promise<boolean>;
+  deleteAllFiles(): Promise<void>;
+}
+
+const FILE_TYPES: Record<ExportFormat, { mimeType: string; UTI: string }> = {
+  pptx: {
+    mimeType: 'application/vnd.openxmlformats-officedocument.presentationml.presentation',
+    UTI: 'org.openxmlformats.presentationml.presentation',
+  },
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+};
+
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+function prepareDestination(fileName: string): File {
+  const directory = getExportDirectory();
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
+
+function isPickerCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
+}
+
+async function saveToPickedDirectory(file: ExportFile): Promise<boolean> {
+  try {
+    const directory = await Directory.pickDirectoryAsync();
+    const bytes = await new File(file.uri).bytes();
+    directory.createFile(file.fileName, FILE_TYPES[file.format].mimeType).write(bytes);
+    return true;
+  } catch (error) {
+    if (isPickerCancellation(error)) return false;
+    throw error;
+  }
+}
+
+export const deviceExportFiles: ExportFileService = {
+  async writePptx(fileName, bytes) {
+    const destination = prepareDestination(fileName);
+    destination.create({ overwrite: true });
+    destination.write(bytes);
+    return { uri: destination.uri, fileName, format: 'pptx' };
+  },
+
+  async writePdf(fileName, html) {
+    const { uri: temporaryUri } = await printToFileAsync({
+      html,
+      width: SLIDE_WIDTH,
+      height: SLIDE_HEIGHT,
+      margins: { top: 0, right: 0, bottom: 0, left: 0 },
+    });
+    const destination = prepareDestination(fileName);
+    await new File(temporaryUri).move(destination, { overwrite: true });
+    return { uri: destination.uri, fileName, format: 'pdf' };
+  },
+
+  shareFile: (file) => shareAsync(file.uri, FILE_TYPES[file.format]),
+
+  saveToDevice: Platform.OS === 'android' ? saveToPickedDirectory : undefined,
+
+  async deleteAllFiles() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
+  },
+};

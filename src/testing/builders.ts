@@ -32,3 +32,11 @@ export function buildDeck(overrides = {}) {
     ...overrides,
   };
 }
+
+/** Returns generator output: a title slide, bullets slides and a closing slide. */
+export function buildGeneratedSlides(slideCount) {
+  const layouts = ['title', ...Array(slideCount - 2).fill('bullets'), 'closing'];
+  return layouts.map((layout, index) =>
+    createSlideContent({ layout, heading: `Generated heading ${index + 1}` })
+  );
+}

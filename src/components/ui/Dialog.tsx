@@ -1,0 +1,118 @@
+import { BlurView } from 'expo-blur';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { boxShadows, colors, radii, type Tone } from '@/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+
+interface Props {
+  icon?: LucideIcon;
+  /** `danger` also styles the confirm button as destructive. */
+  tone?: Tone;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isConfirmDisabled?: boolean;
+  onConfirm: () => void;
+  /** Called for the cancel button and for Android's Back. */
+  onCancel: () => void;
+  /** Fields between the message and the buttons. */
+  children?: ReactNode;
+}
+
+/** A modal confirmation or short form. It is visible while it is mounted. */
+export function Dialog({
+  icon,
+  tone = 'info',
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isConfirmDisabled = false,
+  onConfirm,
+  onCancel,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}>
+      <BlurView intensity={24} tint="dark" style={StyleSheet.absoluteFill} />
+      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.backdrop}>
+        <KeyboardAvoidingView behavior="padding" style={styles.keyboardAvoider}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+            contentContainerStyle={styles.scrollContent}>
+            <View style={styles.dialog} onAccessibilityEscape={onCancel}>
+              {icon && (
+                <View style={styles.icon}>
+                  <IconTile icon={icon} tone={tone} size="large" />
+                </View>
+              )}
+              <AppText role="heading" variant="title" align="center">
+                {title}
+              </AppText>
+              {message !== undefined && (
+                <AppText color="secondaryText" align="center">
+                  {message}
+                </AppText>
+              )}
+              {children}
+              <View style={styles.buttons}>
+                <Button
+                  variant="secondary"
+                  label={cancelLabel}
+                  onPress={onCancel}
+                  style={styles.button}
+                />
+                <Button
+                  variant={tone === 'danger' ? 'danger' : 'primary'}
+                  label={confirmLabel}
+                  disabled={isConfirmDisabled}
+                  onPress={onConfirm}
+                  style={styles.button}
+                />
+              </View>
+            </View>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  keyboardAvoider: { flex: 1 },
+  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    gap: 12,
+    padding: 20,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+    boxShadow: boxShadows.overlay,
+  },
+  icon: { alignItems: 'center', paddingVertical: 4 },
+  buttons: { flexDirection: 'row', gap: 10, marginTop: 8 },
+  button: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { AppText } from './AppText';
+
+interface Props {
+  message: string;
+}
+
+export function FieldError({ message }: Props): ReactElement {
+  useAnnouncement(message);
+
+  return (
+    <AppText role="alert" variant="caption" color="warning">
+      {message}
+    </AppText>
+  );
+}

@@ -1,0 +1,133 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { colors, MAX_SCREEN_WIDTH, radii, SCREEN_MARGIN } from '@/theme';
+
+import { AppText } from './AppText';
+import { TextButton } from './TextButton';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+function renderBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+    />
+  );
+}
+
+interface Props {
+  isVisible: boolean;
+  title: string;
+  closeLabel?: string;
+  /** Fills the screen, and leaves scrolling to a list in `children`. Otherwise it fits them. */
+  isFullHeight?: boolean;
+  /** Called for the close button, the backdrop, a downward swipe and Android's Back. */
+  onClose: () => void;
+  /** Rendered in a portal, so contexts that a screen provides are not available. */
+  children: ReactNode;
+}
+
+export function Sheet({
+  isVisible,
+  title,
+  closeLabel = 'Done',
+  isFullHeight = false,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // Calling dismiss() on a modal that is not presented makes it ignore the next present().
+  const isPresentedRef = useRef(false);
+
+  useHardwareBack(isVisible, onClose);
+
+  useEffect(() => {
+    if (isVisible === isPresentedRef.current) return;
+    isPresentedRef.current = isVisible;
+    Keyboard.dismiss();
+    if (isVisible) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isVisible]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      <TextButton label={closeLabel} onPress={onClose} />
+    </View>
+  );
+  const paddingBottom = Math.max(insets.bottom, SCREEN_MARGIN);
+  const content = (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal
+      onAccessibilityEscape={onClose}
+      style={[styles.content, isFullHeight ? styles.fullHeight : { paddingBottom }]}>
+      {header}
+      {children}
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={insets.top + SCREEN_MARGIN}
+      backdropComponent={renderBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}>
+      {isFullHeight ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+  handle: { width: 40, backgroundColor: colors.strongBorder },
+  content: {
+    width: '100%',
+    maxWidth: MAX_SCREEN_WIDTH,
+    alignSelf: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  fullHeight: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flex: 1 },
+});

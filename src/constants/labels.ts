@@ -1,0 +1,23 @@
+import type { DeckLength, DeckStyle, SlideLayout } from '@/deck/types';
+
+export const STYLE_LABELS: Record<DeckStyle, string> = {
+  minimal: 'Minimal',
+  bold: 'Bold',
+  editorial: 'Editorial',
+  vibrant: 'Vibrant',
+};
+
+export const LENGTH_LABELS: Record<DeckLength, string> = {
+  short: 'Short',
+  medium: 'Medium',
+  long: 'Long',
+};
+
+export const LAYOUT_LABELS: Record<SlideLayout, string> = {
+  title: 'Title',
+  bullets: 'Bullets',
+  bigStat: 'Big stat',
+  quote: 'Quote',
+  photoSplit: 'Photo split',
+  closing: 'Closing',
+};

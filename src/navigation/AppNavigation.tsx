@@ -1,0 +1,32 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { colors } from '@/theme';
+
+import { RootNavigator } from './RootNavigator';
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, primary: colors.primary },
+};
+
+interface Props {
+  onReady: () => void;
+}
+
+/** The navigator, with the sheets and toasts that are drawn above every screen. */
+export function AppNavigation({ onReady }: Props): ReactElement {
+  useAppLifecycle();
+
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} onReady={onReady}>
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export function createPhotoServiceMock() {
+  return { pickFromGallery: jest.fn().mockResolvedValue('file:///picked.jpg') };
+}

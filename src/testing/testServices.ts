@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { initializeDatabase } from '@/database/database';
+import { DeckRepository } from '@/database/deckRepository';
+import { UsageRepository } from '@/database/usageRepository';
+import { SLIDE_COUNTS } from '@/deck/limits';
+import { formatLocalDate } from '@/deck/quota';
+
+import { buildGeneratedSlides } from './builders';
+import { createMemoryFileStorage } from './memoryFileStorage';
+import { createPhotoServiceMock } from './photoServiceMock';
+import { openSqlJsConnection } from './sqlJsConnection';
+import { FakeBilling } from '../../dev/FakeBilling';
+import { FakeReminders } from '../../dev/FakeReminders';
+
+function createFakeNetwork() {
+  const listeners = new Set();
+  let isOnline = true;
+
+  return {
+    checkOnline: async () => isOnline,
+    addOnlineListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setOnline(nextIsOnline) {
+      isOnline = nextIsOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
+}
+
+/** Returns `AppServices` on real SQLite. The database outlives a restart of the app. */
+export async function createTestServices({
+  billingState = 'free',
+  documents = [],
+  generationsUsed = 0,
+} = {}) {
+  const connection = await openSqlJsConnection();
+  const database = await initializeDatabase(connection);
+  for (const document of documents) await new DeckRepository(database).saveDocument(document);
+  const date = formatLocalDate(new Date());
+  await new UsageRepository(database).saveCounter({ date, generationsUsed });
+
+  return {
+    openDatabase: jest.fn(async () => connection),
+    createId: randomUUID,
+    getDeviceLocales: jest.fn(() => [{ languageCode: 'en' }]),
+    readFontFile: jest.fn(async (fontName) => btoa(fontName)),
+    generation: {
+      generateSlides: jest.fn(async ({ body }) => buildGeneratedSlides(SLIDE_COUNTS[body.length])),
+    },
+    network: createFakeNetwork(),
+    billing: new FakeBilling('test-subscription', billingState),
+    reminders: new FakeReminders(),
+    links: { openUrl: jest.fn(async () => {}), openAppSettings: jest.fn(async () => {}) },
+    display: { lockOrientation: jest.fn(async () => {}), setKeepAwake: jest.fn(async () => {}) },
+    photos: createPhotoServiceMock(),
+    photoFiles: createMemoryFileStorage(),
+    thumbnailFiles: createMemoryFileStorage(),
+    exportFiles: {
+      writePptx: jest.fn(async (fileName) => ({ uri: 'file:///export', fileName, format: 'pptx' })),
+      writePdf: jest.fn(async (fileName) => ({ uri: 'file:///export', fileName, format: 'pdf' })),
+      shareFile: jest.fn(async () => {}),
+      deleteAllFiles: jest.fn(async () => {}),
+    },
+  };
+}
+
+/** Makes the next database transaction reject, as it does when the device's storage is full. */
+export async function failNextTransaction(services) {
+  jest
+    .spyOn(await services.openDatabase(), 'withTransactionAsync')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+}

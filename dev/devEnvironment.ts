@@ -1,0 +1,55 @@
+import { createGenerationClient } from '@/api/generationClient';
+import type { AppServices } from '@/services/appServices';
+import { createDeviceServices } from '@/services/deviceServices';
+import { randomUUID } from 'expo-crypto';
+import { Storage } from 'expo-sqlite/kv-store';
+import { Platform } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+
+import { getApiUrl } from './apiUrl';
+import { loadBrowserServices } from './browser/browserServices';
+import { FakeBilling, type FakeBillingState } from './FakeBilling';
+import { createFaultInjectingFetch, type GenerationFault } from './generationFaults';
+
+const BILLING_STATE_KEY = 'billingState';
+
+export interface DevEnvironment {
+  services: AppServices;
+  billing: FakeBilling;
+  faultStore: StoreApi<GenerationFault>;
+  /** Deletes every row, so that the next launch is a first launch and removes the files. */
+  deleteInstallData(): Promise<void>;
+}
+
+/** Returns a FakeBilling whose state survives a restart, as a store account's does. */
+async function loadFakeBilling(): Promise<FakeBilling> {
+  const storedState = (await Storage.getItemAsync(BILLING_STATE_KEY)) as FakeBillingState | null;
+  const billing = new FakeBilling(randomUUID(), storedState ?? 'free');
+  billing.stateStore.subscribe((state) => Storage.setItemAsync(BILLING_STATE_KEY, state));
+  return billing;
+}
+
+export async function loadDevEnvironment(): Promise<DevEnvironment> {
+  const apiUrl = getApiUrl();
+  const billing = await loadFakeBilling();
+  const faultStore = createStore<GenerationFault>(() => 'none');
+
+  const services: AppServices = {
+    ...createDeviceServices(apiUrl),
+    billing,
+    generation: createGenerationClient(apiUrl, createFaultInjectingFetch(faultStore)),
+    ...(Platform.OS === 'web' && (await loadBrowserServices())),
+  };
+
+  async function deleteInstallData(): Promise<void> {
+    faultStore.setState('none');
+    billing.stateStore.setState('free');
+    const connection = await services.openDatabase();
+    await connection.execAsync(`
+      DELETE FROM slides; DELETE FROM decks; DELETE FROM settings;
+      DELETE FROM entitlement; DELETE FROM usageCounters;
+    `);
+  }
+
+  return { services, billing, faultStore, deleteInstallData };
+}

@@ -1,0 +1,75 @@
+import { expect } from '@playwright/test';
+
+import { API_PORT } from './ports';
+
+/** The steps that tests of several screens share. */
+export class AppDriver {
+  constructor(page) {
+    this.page = page;
+  }
+
+  getButton(name) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getRadio(name) {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  /** Ignores the screens that the navigator keeps mounted behind the current one. */
+  getVisibleText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
+  }
+
+  getTopicField() {
+    return this.page.getByRole('textbox', { name: 'Topic' });
+  }
+
+  /** Also restarts the app: stored data lasts as long as the test's browser context. */
+  async launchApp() {
+    await this.page.goto(`/?apiUrl=http://127.0.0.1:${API_PORT}`);
+    await expect(this.getTopicField()).toBeVisible();
+  }
+
+  async openTab(name) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async selectDevOption(label) {
+    const panel = this.page.getByRole('dialog', { name: 'Dev panel' });
+    await this.getButton('Open dev panel').click();
+    await panel.getByRole('radio', { name: label, exact: true }).click();
+    await panel.getByRole('button', { name: 'Done' }).click();
+    await expect(panel).toBeHidden();
+  }
+
+  async selectLanguage(englishName) {
+    const searchField = this.page.getByRole('searchbox', { name: 'Search languages' });
+    await this.getButton(/language, /i).click();
+    await searchField.click();
+    await searchField.fill(englishName);
+    await this.getRadio(englishName).click();
+    await expect(searchField).toBeHidden();
+  }
+
+  async startGeneration({
+    topic = 'Quarterly sales review',
+    style,
+    length,
+    language,
+    accent,
+  } = {}) {
+    await this.getTopicField().fill(topic);
+    if (style) await this.getRadio(style).click();
+    if (length) await this.getRadio(new RegExp(`^${length}`)).click();
+    if (accent) await this.getRadio(accent).click();
+    if (language) await this.selectLanguage(language);
+    await this.getButton('Generate').click();
+  }
+
+  /** Generates a deck from Home, and waits for the editor. */
+  async generateDeck(options) {
+    await this.startGeneration(options);
+    await expect(this.getButton('Export')).toBeVisible();
+  }
+}

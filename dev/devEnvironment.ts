@@ -1,4 +1,7 @@
 import { createGenerationClient } from '@/api/generationClient';
+import { initializeDatabase } from '@/database/database';
+import { DeckRepository } from '@/database/deckRepository';
+import type { DeckDocument } from '@/deck/types';
 import type { AppServices } from '@/services/appServices';
 import { createDeviceServices } from '@/services/deviceServices';
 import { randomUUID } from 'expo-crypto';
@@ -19,6 +22,7 @@ export interface DevEnvironment {
   faultStore: StoreApi<GenerationFault>;
   /** Deletes every row, so that the next launch is a first launch and removes the files. */
   deleteInstallData(): Promise<void>;
+  insertDocuments(documents: DeckDocument[]): Promise<void>;
 }
 
 /** Returns a FakeBilling whose state survives a restart, as a store account's does. */
@@ -51,5 +55,10 @@ export async function loadDevEnvironment(): Promise<DevEnvironment> {
     `);
   }
 
-  return { services, billing, faultStore, deleteInstallData };
+  async function insertDocuments(documents: DeckDocument[]): Promise<void> {
+    const repository = new DeckRepository(await initializeDatabase(await services.openDatabase()));
+    for (const document of documents) await repository.saveDocument(document);
+  }
+
+  return { services, billing, faultStore, deleteInstallData, insertDocuments };
 }

@@ -4,4 +4,11 @@ import { lazy } from 'react';
 import { createDevApp } from './DevApp';
 import { loadDevEnvironment } from './devEnvironment';
 
-registerRootComponent(lazy(async () => ({ default: createDevApp(await loadDevEnvironment()) })));
+const DevApp = lazy(async () => {
+  const environment = await loadDevEnvironment();
+  // For the debugger's console, and for Playwright.
+  Object.assign(globalThis, { devEnvironment: environment });
+  return { default: createDevApp(environment) };
+});
+
+registerRootComponent(DevApp);

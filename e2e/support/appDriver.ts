@@ -31,6 +31,18 @@ export class AppDriver {
     await expect(this.getTopicField()).toBeVisible();
   }
 
+  /** Stores `{ deck, slides }` documents directly, and restarts the app. */
+  async insertDocuments(documents) {
+    // The app's launch writes share this connection, and SQLite rejects a nested transaction.
+    await expect(() =>
+      this.page.evaluate(
+        (json) => globalThis.devEnvironment.insertDocuments(JSON.parse(json)),
+        JSON.stringify(documents)
+      )
+    ).toPass();
+    await this.launchApp();
+  }
+
   async openTab(name) {
     await this.page.getByRole('tab', { name }).click();
   }

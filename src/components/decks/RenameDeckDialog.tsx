@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+
+import { CharacterCounter } from '@/components/ui/CharacterCounter';
+import { Dialog } from '@/components/ui/Dialog';
+import { FieldError } from '@/components/ui/FieldError';
+import { TextField } from '@/components/ui/TextField';
+import { TEXT_LIMITS } from '@/deck/limits';
+import { normalizeLine } from '@/deck/text';
+import { deckTitleSchema } from '@/validation/deckTitleSchema';
+
+const TRUNCATION_MESSAGE = `Only the first ${TEXT_LIMITS.deckTitle} characters will be kept.`;
+
+interface Props {
+  title: string;
+  /** Receives one non-empty line within the title limit, which differs from `title`. */
+  onRename: (title: string) => void;
+  /** Also called when the presenter confirms an unchanged title. */
+  onCancel: () => void;
+}
+
+export function RenameDeckDialog({ title, onRename, onCancel }: Props): ReactElement {
+  const [text, setText] = useState(title);
+  const result = deckTitleSchema.safeParse(text);
+  const isTruncated = result.success && result.data !== normalizeLine(text);
+
+  function submitTitle(): void {
+    if (!result.success) return;
+    if (result.data === title) onCancel();
+    else onRename(result.data);
+  }
+
+  return (
+    <Dialog
+      title="Rename deck"
+      confirmLabel="Save"
+      isConfirmDisabled={!result.success}
+      onConfirm={submitTitle}
+      onCancel={onCancel}>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label="Deck title"
+        placeholder="Deck title"
+        maxLineCount={4}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitTitle}>
+        <CharacterCounter text={text} maxLength={TEXT_LIMITS.deckTitle} />
+      </TextField>
+      {!result.success && <FieldError message={result.error.issues[0].message} />}
+      {isTruncated && <FieldError message={TRUNCATION_MESSAGE} />}
+    </Dialog>
+  );
+}

@@ -15,7 +15,8 @@ export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'refused';
 export interface BillingService {
   getProduct(): Promise<Product>;
   purchase(): Promise<PurchaseOutcome>;
-  restore(): Promise<StoreEntitlement>;
+  /** Resolves to `cancelled` if the presenter dismisses the store's sign-in prompt. */
+  restore(): Promise<StoreEntitlement | 'cancelled'>;
   getEntitlement(): Promise<StoreEntitlement>;
   /**
    * Calls `listener` after a transaction outside `purchase()`, such as a renewal or an approved

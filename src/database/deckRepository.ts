@@ -1,7 +1,7 @@
 import { buildSearchKey } from '@/deck/search';
 import type { Deck, DeckDocument, Slide } from '@/deck/types';
 
-import type { Database } from './database';
+import type { Database, SqlStatement } from './database';
 import { buildSlideStatements, querySlides } from './slideRows';
 import { buildUpsert } from './upsert';
 
@@ -23,8 +23,19 @@ export interface DeckSummary extends Deck {
   slideCount: number;
 }
 
+/** Identifies the stored content of a deck: every edit sets a new `updatedAt`. */
+export type DeckRevision = Pick<Deck, 'id' | 'updatedAt'>;
+
 export class DeckRepository {
+  private readonly changeListeners = new Set<() => void>();
+
   constructor(private readonly database: Database) {}
+
+  /** Calls `listener` after each committed write, until the returned function is called. */
+  addChangeListener(listener: () => void): () => void {
+    this.changeListeners.add(listener);
+    return () => this.changeListeners.delete(listener);
+  }
 
   /** Returns up to `limit` decks whose title contains `query`, last edited first. */
   listDecks(query: string, limit: number, offset: number): Promise<DeckSummary[]> {
@@ -35,6 +46,10 @@ export class DeckRepository {
       limit,
       offset
     );
+  }
+
+  listRevisions(): Promise<DeckRevision[]> {
+    return this.database.queryRows<DeckRevision>('SELECT id, updatedAt FROM decks');
   }
 
   async countDecks(): Promise<number> {
@@ -64,25 +79,25 @@ export class DeckRepository {
    */
   saveDocument({ deck, slides }: DeckDocument, storedSlides: Slide[] = []): Promise<void> {
     const deckRow = { ...deck, searchKey: buildSearchKey(deck.title), slideCount: slides.length };
-    return this.database.runTransaction(
+    return this.commitStatements(
       buildUpsert('decks', [...DECK_COLUMNS, 'searchKey', 'slideCount'], [deckRow]),
       ...buildSlideStatements(deck.id, slides, storedSlides)
     );
   }
 
   deleteDeck(deckId: string): Promise<void> {
-    return this.database.runTransaction({
+    return this.commitStatements({
       sql: 'DELETE FROM decks WHERE id = ?',
       parameters: [deckId],
     });
   }
 
   deleteAllDecks(): Promise<void> {
-    return this.database.runTransaction({ sql: 'DELETE FROM decks', parameters: [] });
+    return this.commitStatements({ sql: 'DELETE FROM decks', parameters: [] });
   }
 
   markGeneratingDecksFailed(): Promise<void> {
-    return this.database.runTransaction({
+    return this.commitStatements({
       sql: "UPDATE decks SET status = 'failed' WHERE status = 'generating'",
       parameters: [],
     });
@@ -93,5 +108,10 @@ export class DeckRepository {
       'SELECT DISTINCT photoUri FROM slides WHERE photoUri IS NOT NULL'
     );
     return rows.map((row) => row.photoUri);
+  }
+
+  private async commitStatements(...statements: SqlStatement[]): Promise<void> {
+    await this.database.runTransaction(...statements);
+    this.changeListeners.forEach((listener) => listener());
   }
 }

@@ -9,16 +9,24 @@ import { normalizeLine } from '@/deck/text';
 import { deckTitleSchema } from '@/validation/deckTitleSchema';
 
 const TRUNCATION_MESSAGE = `Only the first ${TEXT_LIMITS.deckTitle} characters will be kept.`;
+const SAVE_FAILURE_MESSAGE = "Couldn't save the title. Free up some storage and try again.";
 
 interface Props {
   title: string;
+  /** Shown in the dialog, because its backdrop would cover a toast. */
+  hasSaveFailed?: boolean;
   /** Receives one non-empty line within the title limit, which differs from `title`. */
   onRename: (title: string) => void;
   /** Also called when the presenter confirms an unchanged title. */
   onCancel: () => void;
 }
 
-export function RenameDeckDialog({ title, onRename, onCancel }: Props): ReactElement {
+export function RenameDeckDialog({
+  title,
+  hasSaveFailed = false,
+  onRename,
+  onCancel,
+}: Props): ReactElement {
   const [text, setText] = useState(title);
   const result = deckTitleSchema.safeParse(text);
   const isTruncated = result.success && result.data !== normalizeLine(text);
@@ -49,6 +57,7 @@ export function RenameDeckDialog({ title, onRename, onCancel }: Props): ReactEle
       </TextField>
       {!result.success && <FieldError message={result.error.issues[0].message} />}
       {isTruncated && <FieldError message={TRUNCATION_MESSAGE} />}
+      {hasSaveFailed && <FieldError message={SAVE_FAILURE_MESSAGE} />}
     </Dialog>
   );
 }

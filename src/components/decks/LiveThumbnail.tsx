@@ -1,0 +1,36 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SlideView } from '@/components/slide/SlideView';
+import type { Deck } from '@/deck/types';
+import { useFirstSlide } from '@/hooks/decks/useFirstSlide';
+import { useThumbnailCapture } from '@/hooks/decks/useThumbnailCapture';
+import { useAppContainer } from '@/hooks/useAppContainer';
+import { buildSlideScene } from '@/scene/buildSlideScene';
+
+interface Props {
+  deck: Deck;
+  width: number;
+  isOnScreen: boolean;
+}
+
+/** Loads and draws the deck's first slide once its row is on screen, and caches an image of it. */
+export function LiveThumbnail({ deck, width, isOnScreen }: Props): ReactElement | null {
+  const { photoFiles } = useAppContainer().services;
+  const slide = useFirstSlide(deck.id, isOnScreen);
+  const scene = useMemo(() => slide && buildSlideScene(slide, deck, 1), [slide, deck]);
+  const photoUri = scene?.photo?.uri;
+  // A photo decodes asynchronously, so a capture could show an empty frame in its place.
+  const viewRef = useThumbnailCapture(deck, width, isOnScreen && scene !== null && !photoUri);
+
+  if (!scene) return null;
+  return (
+    <View ref={viewRef} testID="live-thumbnail" collapsable={false}>
+      <SlideView
+        scene={scene}
+        width={width}
+        photoSourceUri={photoUri ? photoFiles.resolveUri(photoUri) : undefined}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { PixelRatio, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
+
+const JPEG_QUALITY = 0.95;
+const JPEG_START_OF_SCAN_MARKER = '\xFF\xDA';
+const JPEG_BLOCK_PIXEL_COUNT = 64;
+/** JPEG encodes a block of a single-color image in at most 14 bits, plus restart markers. */
+const MAX_BLANK_BYTES_PER_BLOCK = 3;
+
+function isBlankJpeg(dataUri: string, pixelCount: number): boolean {
+  const bytes = atob(dataUri.split(',')[1]);
+  const scanByteCount = bytes.length - bytes.lastIndexOf(JPEG_START_OF_SCAN_MARKER);
+  return scanByteCount <= (pixelCount / JPEG_BLOCK_PIXEL_COUNT) * MAX_BLANK_BYTES_PER_BLOCK;
+}
+
+/**
+ * Captures `slideView`, which is `width` points wide, and returns the URI of a temporary JPEG.
+ * Returns null for a blank image, which iOS can report as a successful capture.
+ */
+export async function captureThumbnail(slideView: View, width: number): Promise<string | null> {
+  const dataUri = await captureRef(slideView, {
+    format: 'jpg',
+    quality: JPEG_QUALITY,
+    result: 'data-uri',
+  });
+  const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(width);
+  if (isBlankJpeg(dataUri, (pixelWidth ** 2 * SLIDE_HEIGHT) / SLIDE_WIDTH)) return null;
+
+  const context = ImageManipulator.manipulate(dataUri);
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  image.release();
+  context.release();
+  return uri;
+}

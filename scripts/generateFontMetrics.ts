@@ -30,25 +30,30 @@ const PATH_COMMAND_TYPES: Record<string, PathCommand['type']> = {
   closePath: 'Z',
 };
 
+/** The advance widths of consecutive code points, in thousandths of an em. */
+interface WidthRun {
+  firstCodePoint: number;
+  widths: number[];
+}
+
 function openFont(fontName: FontName): Font {
   return create(readFileSync(getFontPath(fontName))) as Font;
 }
 
-/** Returns runs of widths in thousandths of an em, keyed by the first code point of each run. */
-function extractAdvanceWidths(font: Font): Record<number, number[]> {
-  const runs: Record<number, number[]> = {};
+function extractAdvanceWidths(font: Font): WidthRun[] {
+  const runs: WidthRun[] = [];
   for (const [firstCodePoint, lastCodePoint] of CODE_POINT_RANGES) {
-    let runStart = firstCodePoint;
+    runs.push({ firstCodePoint, widths: [] });
     for (let codePoint = firstCodePoint; codePoint <= lastCodePoint; codePoint++) {
       if (font.hasGlyphForCodePoint(codePoint)) {
         const { advanceWidth } = font.glyphForCodePoint(codePoint);
-        (runs[runStart] ??= []).push(Math.round((advanceWidth / font.unitsPerEm) * 1000));
+        runs[runs.length - 1].widths.push(Math.round((advanceWidth / font.unitsPerEm) * 1000));
       } else {
-        runStart = codePoint + 1;
+        runs.push({ firstCodePoint: codePoint + 1, widths: [] });
       }
     }
   }
-  return runs;
+  return runs.filter(({ widths }) => widths.length > 0);
 }
 
 function extractOutline(font: Font, codePoint: number): PathCommand[] {

@@ -33,6 +33,7 @@ export function buildSceneText(
   const fontSize = fitFontSize(paragraphs, {
     frame,
     fontName,
+    usesSystemFont: traits.usesSystemFont,
     maxFontSize: spec.maxFontSize,
     lineHeightEm,
     indentEm,

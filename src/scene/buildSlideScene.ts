@@ -8,6 +8,9 @@ import { STYLE_SPECS } from './styles';
 import type { ShapeSpec, TextBoxSpec } from './styles/types';
 import type { SceneShape, SceneSlide, SlideScene, TextField } from './types';
 
+/** The fields that are large enough for a last line of one word to stand out. */
+const DISPLAY_FIELDS: TextField[] = ['heading', 'statLabel', 'quoteText'];
+
 /** Lays out `slide` for every renderer. `slideNumber` starts at 1. */
 export function buildSlideScene(
   slide: SceneSlide,
@@ -26,7 +29,7 @@ export function buildSlideScene(
     photo: layoutSpec.photo ? buildScenePhoto(slide, layoutSpec.photo, context) : null,
     textBoxes: textBoxSpecs.map(([field, spec]) => {
       const paragraphs = field === 'points' ? values.points : [values[field] ?? ''];
-      const avoidsWidow = field === 'heading';
+      const avoidsWidow = DISPLAY_FIELDS.includes(field);
       return { field, ...buildSceneText(paragraphs, spec, context, { avoidsWidow }) };
     }),
   };

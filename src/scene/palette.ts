@@ -13,7 +13,8 @@ export type Palette = Record<ColorRole | 'baseAccent' | 'gradientEnd', SceneColo
 /** The opacity of an accent shape that may lie behind text. */
 export const ACCENT_TINT_OPACITY = 0.07;
 
-const MIN_TEXT_CONTRAST = 4.5;
+/** WCAG's 4.5, plus a margin for the rounding of interpolated and transformed colors. */
+const MIN_TEXT_CONTRAST = 4.55;
 const MIN_SHAPE_CONTRAST = 1.35;
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';

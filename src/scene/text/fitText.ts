@@ -6,6 +6,7 @@ import { measureWords, wrapWords, type Word } from './wrapText';
 interface FitConstraints {
   frame: Frame;
   fontName: FontName;
+  usesSystemFont: boolean;
   maxFontSize: number;
   lineHeightEm: number;
   indentEm: number;
@@ -16,6 +17,8 @@ interface FitConstraints {
 
 /** Renderers differ in kerning and rounding, so text must fit in this part of the frame's width. */
 const SAFE_WIDTH_RATIO = 0.97;
+/** System fonts are measured by average widths, which one word can exceed by far more. */
+const SAFE_SYSTEM_FONT_WORD_RATIO = 0.8;
 /** The range of effective frame widths in which a renderer is expected to wrap. */
 const LIKELY_WIDTH_RATIOS = [0.995, 1.015];
 /** The smallest size that PowerPoint accepts. */
@@ -60,18 +63,17 @@ function getLineWidthEm(
 }
 
 function getMaxUnbrokenFontSize(wordsByParagraph: Word[][], constraints: FitConstraints): number {
+  const { frame, indentEm, isSingleLine, usesSystemFont } = constraints;
+  const widthRatio = usesSystemFont ? SAFE_SYSTEM_FONT_WORD_RATIO : SAFE_WIDTH_RATIO;
   const widthLimit = Math.min(
     MAX_UNBROKEN_WIDTH_EM,
-    getLineWidthEm(MIN_UNBROKEN_FONT_SIZE, constraints)
+    getLineWidthEm(MIN_UNBROKEN_FONT_SIZE, constraints, widthRatio)
   );
-  let maxWordWidth = 0;
-  for (const words of wordsByParagraph) {
-    for (const { width } of words) {
-      if (width > maxWordWidth && width <= widthLimit) maxWordWidth = width;
-    }
-  }
-  const safeWidth = constraints.frame.width * SAFE_WIDTH_RATIO;
-  return Math.floor(safeWidth / (maxWordWidth + constraints.indentEm));
+  const words = wordsByParagraph.flat();
+  const unbrokenWidth = isSingleLine
+    ? words.reduce((sum, word) => sum + word.width + word.trailingSpaceWidth, 0)
+    : words.reduce((max, { width }) => (width > max && width <= widthLimit ? width : max), 0);
+  return Math.floor((frame.width * widthRatio) / (unbrokenWidth + indentEm));
 }
 
 function fitsFrame(
@@ -84,8 +86,6 @@ function fitsFrame(
     (sum, words) => sum + wrapWords(words, lineWidth).lineCount,
     0
   );
-  if (constraints.isSingleLine && lineCount > 1) return false;
-
   const gapsHeight = (wordsByParagraph.length - 1) * getParagraphGap(fontSize);
   return lineCount * fontSize * constraints.lineHeightEm + gapsHeight <= constraints.frame.height;
 }

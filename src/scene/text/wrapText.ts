@@ -1,7 +1,7 @@
 import { LineBreaker } from 'linebreak';
 
 import type { FontName } from '../fonts';
-import { EMOJI_WIDTH_EM, measureText } from './measureText';
+import { EMOJI_WIDTH_EM, measureText, substituteContextualGlyphs } from './measureText';
 
 /** The text between two positions at which every renderer can break a line. Widths are in em. */
 export interface Word {
@@ -17,50 +17,69 @@ interface WrappedLines {
 }
 
 // Unicode permits a break after these, but Android has none after a hyphen or an en dash,
-// browsers have none after a slash, and PowerPoint has none between Hangul syllables.
-const UNRELIABLE_BREAK_PATTERN = /[-/|!\u00AD\u2010\u2013\uAC00-\uD7A3]$/;
-// Thai has no spaces between words: renderers find them in a dictionary.
+// and browsers have none after a slash.
+const UNRELIABLE_BREAK_PATTERN = /[-/|!\u00AD\u2010\u2013]/;
+// Unicode permits a break on both sides of a Hangul syllable, but the renderers keep words whole.
+const HANGUL_PATTERN = /[\uAC00-\uD7A3]/;
 const THAI_PATTERN = /[\u0E01-\u0E5B]/;
-const THAI_WORD_WIDTH_EM = 3;
+// Renderers find Thai words in a dictionary. Five letters with their marks approximate one.
+const THAI_WORD_PATTERN = /(?:[\u0E01-\u0E5B]\p{Mn}*){1,5} ?|[^\u0E01-\u0E5B]+/gu;
+const MAX_CACHED_PARAGRAPH_COUNT = 256;
+
+// A keystroke changes one paragraph, and the pickers lay out the same text several times.
+const wordCache = new Map<string, Word[]>();
 
 export function measureWords(paragraph: string, fontName: FontName): Word[] {
-  const spaceWidth = measureText(' ', fontName);
-  const lineBreaker = new LineBreaker(paragraph);
-  const words: Word[] = [];
-  let startIndex = 0;
-  let width = 0;
-  let maxFragmentWidth = 0;
-
-  for (let lineBreak = lineBreaker.nextBreak(); lineBreak; lineBreak = lineBreaker.nextBreak()) {
-    const fragment = paragraph.slice(startIndex, lineBreak.position);
-    const trailingSpaceWidth = fragment.endsWith(' ') ? spaceWidth : 0;
-    const fragmentWidth = measureText(fragment, fontName) - trailingSpaceWidth;
-    startIndex = lineBreak.position;
-    width += fragmentWidth;
-    maxFragmentWidth = Math.max(maxFragmentWidth, fragmentWidth);
-    if (startIndex < paragraph.length && UNRELIABLE_BREAK_PATTERN.test(fragment)) continue;
-
-    if (THAI_PATTERN.test(fragment)) {
-      words.push(...estimateThaiWords(width, trailingSpaceWidth));
-    } else {
-      // A word of one fragment is broken between glyphs.
-      if (maxFragmentWidth === width) maxFragmentWidth = EMOJI_WIDTH_EM;
-      words.push({ width, trailingSpaceWidth, maxFragmentWidth });
-    }
-    width = 0;
-    maxFragmentWidth = 0;
+  const cacheKey = `${fontName} ${paragraph}`;
+  let words = wordCache.get(cacheKey);
+  if (!words) {
+    words = splitWords(substituteContextualGlyphs(paragraph), fontName);
+    if (wordCache.size >= MAX_CACHED_PARAGRAPH_COUNT) wordCache.clear();
+    wordCache.set(cacheKey, words);
   }
   return words;
 }
 
-function estimateThaiWords(phraseWidth: number, trailingSpaceWidth: number): Word[] {
-  const wordCount = Math.max(1, Math.round(phraseWidth / THAI_WORD_WIDTH_EM));
-  const width = phraseWidth / wordCount;
-  return Array.from({ length: wordCount }, (_, index) => ({
-    width,
-    trailingSpaceWidth: index === wordCount - 1 ? trailingSpaceWidth : 0,
-    maxFragmentWidth: width,
-  }));
+function splitWords(paragraph: string, fontName: FontName): Word[] {
+  const lineBreaker = new LineBreaker(paragraph);
+  const words: Word[] = [];
+  let fragments: string[] = [];
+  let startIndex = 0;
+
+  for (let lineBreak = lineBreaker.nextBreak(); lineBreak; lineBreak = lineBreaker.nextBreak()) {
+    fragments.push(paragraph.slice(startIndex, lineBreak.position));
+    startIndex = lineBreak.position;
+    if (!isReliableBreak(paragraph, startIndex)) continue;
+
+    const text = fragments.join('');
+    const thaiWords = THAI_PATTERN.test(text) && text.match(THAI_WORD_PATTERN);
+    if (thaiWords) words.push(...thaiWords.map((word) => measureWord([word], fontName)));
+    else words.push(measureWord(fragments, fontName));
+    fragments = [];
+  }
+  return words;
+}
+
+function measureWord(fragments: string[], fontName: FontName): Word {
+  const widths = fragments.map((fragment) => measureText(fragment, fontName));
+  const hasTrailingSpace = fragments[fragments.length - 1].endsWith(' ');
+  const trailingSpaceWidth = hasTrailingSpace ? measureText(' ', fontName) : 0;
+  return {
+    width: widths.reduce((sum, width) => sum + width) - trailingSpaceWidth,
+    trailingSpaceWidth,
+    // A word of one fragment is broken between glyphs.
+    maxFragmentWidth: widths.length > 1 ? Math.max(...widths) : EMOJI_WIDTH_EM,
+  };
+}
+
+function isReliableBreak(paragraph: string, index: number): boolean {
+  const previousCharacter = paragraph[index - 1];
+  if (index === paragraph.length || previousCharacter === ' ') return true;
+
+  return (
+    !UNRELIABLE_BREAK_PATTERN.test(previousCharacter) &&
+    !HANGUL_PATTERN.test(previousCharacter + paragraph[index])
+  );
 }
 
 /** Wraps `words` greedily into lines of `lineWidth` em. */

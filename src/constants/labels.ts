@@ -21,3 +21,5 @@ export const LAYOUT_LABELS: Record<SlideLayout, string> = {
   photoSplit: 'Photo split',
   closing: 'Closing',
 };
+
+export const FORMAT_LABELS = { pptx: '.pptx', pdf: 'PDF' } as const;

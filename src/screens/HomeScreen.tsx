@@ -72,8 +72,8 @@ export function HomeScreen(): ReactElement {
               onSelect={form.setLanguage}
             />
           </ListGroup>
-          <AccentPicker accentHex={appearance.accentHex} onSelect={form.setAccentHex} />
         </View>
+        <AccentPicker accentHex={appearance.accentHex} onSelect={form.setAccentHex} />
         <TextButton
           variant="link"
           label="An AI model writes from your topic. Privacy"
@@ -97,7 +97,7 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 6 },
-  options: { gap: 10 },
-  stylePicker: { marginTop: 6 },
+  options: { gap: 10, marginBottom: 4 },
+  stylePicker: { marginTop: 4, marginBottom: -2 },
   footer: { paddingBottom: 12 },
 });

@@ -2,13 +2,14 @@ import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import { createGenerationClient } from '@/api/generationClient';
 
 import type { AppServices } from './appServices';
 import { createStoreBilling } from './billing/storeBilling';
 import { deviceDisplay } from './display';
-import { deviceExportFiles } from './exportFiles';
+import { createExportFileService } from './exportFiles';
 import { createFileStorage } from './fileStorage';
 import { readBundledFontFile } from './fontFiles';
 import { deviceLinks } from './links';
@@ -33,6 +34,6 @@ export function createDeviceServices(apiUrl: string): AppServices {
     photos: devicePhotos,
     photoFiles: createFileStorage('document', 'photos'),
     thumbnailFiles: createFileStorage('cache', 'thumbnails'),
-    exportFiles: deviceExportFiles,
+    exportFiles: createExportFileService(Platform.OS),
   };
 }

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import type { PlatformOSType } from 'react-native';
 
 import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
 
@@ -60,32 +60,34 @@ async function saveToPickedDirectory(file: ExportFile): Promise<boolean> {
   }
 }
 
-export const deviceExportFiles: ExportFileService = {
-  async writePptx(fileName, bytes) {
-    const destination = prepareDestination(fileName);
-    destination.create({ overwrite: true });
-    destination.write(bytes);
-    return { uri: destination.uri, fileName, format: 'pptx' };
-  },
+export function createExportFileService(platform: PlatformOSType): ExportFileService {
+  return {
+    async writePptx(fileName, bytes) {
+      const destination = prepareDestination(fileName);
+      destination.create({ overwrite: true });
+      destination.write(bytes);
+      return { uri: destination.uri, fileName, format: 'pptx' };
+    },
 
-  async writePdf(fileName, html) {
-    const { uri: temporaryUri } = await printToFileAsync({
-      html,
-      width: SLIDE_WIDTH,
-      height: SLIDE_HEIGHT,
-      margins: { top: 0, right: 0, bottom: 0, left: 0 },
-    });
-    const destination = prepareDestination(fileName);
-    await new File(temporaryUri).move(destination, { overwrite: true });
-    return { uri: destination.uri, fileName, format: 'pdf' };
-  },
+    async writePdf(fileName, html) {
+      const { uri: temporaryUri } = await printToFileAsync({
+        html,
+        width: SLIDE_WIDTH,
+        height: SLIDE_HEIGHT,
+        margins: { top: 0, right: 0, bottom: 0, left: 0 },
+      });
+      const destination = prepareDestination(fileName);
+      await new File(temporaryUri).move(destination, { overwrite: true });
+      return { uri: destination.uri, fileName, format: 'pdf' };
+    },
 
-  shareFile: (file) => shareAsync(file.uri, FILE_TYPES[file.format]),
+    shareFile: (file) => shareAsync(file.uri, FILE_TYPES[file.format]),
 
-  saveToDevice: Platform.OS === 'android' ? saveToPickedDirectory : undefined,
+    saveToDevice: platform === 'android' ? saveToPickedDirectory : undefined,
 
-  async deleteAllFiles() {
-    const directory = getExportDirectory();
-    if (directory.exists) directory.delete();
-  },
-};
+    async deleteAllFiles() {
+      const directory = getExportDirectory();
+      if (directory.exists) directory.delete();
+    },
+  };
+}

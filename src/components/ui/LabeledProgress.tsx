@@ -8,7 +8,7 @@ import { ProgressBar } from './ProgressBar';
 
 interface Props {
   label: string;
-  countLabel: string;
+  countLabel?: string;
   /** From 0 to 1. */
   progress: number;
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, textVariants } from '@/theme';
 
@@ -26,6 +26,7 @@ export function TextField({
   children,
   ...inputProps
 }: Props): ReactElement {
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = maxLineCount > 1;
 
@@ -36,12 +37,17 @@ export function TextField({
           <Icon size={20} color={colors.secondaryText} />
         </View>
       )}
-      <View style={styles.inputArea}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        style={styles.inputArea}>
         {/* This invisible copy sets the height, in whole lines at any system font scale. */}
         <AppText aria-hidden variant="input" numberOfLines={maxLineCount} style={styles.sizer}>
           {isMultiline && value ? `${value}\u00A0` : '\u00A0'}
         </AppText>
         <TextInput
+          ref={inputRef}
           aria-label={label}
           value={value}
           multiline={isMultiline}
@@ -54,10 +60,10 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, isMultiline && styles.multilineInput]}
           {...inputProps}
         />
-      </View>
+      </Pressable>
       {children}
     </Card>
   );
@@ -72,12 +78,12 @@ const styles = StyleSheet.create({
   input: {
     ...StyleSheet.absoluteFill,
     ...textVariants.input,
-    paddingHorizontal: 0,
-    paddingTop: INPUT_PADDING,
-    paddingBottom: INPUT_PADDING,
+    padding: 0,
     color: colors.text,
     // The card's gradient border is the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Inset instead of padded, because text scrolls through padding and would touch the border.
+  multilineInput: { top: INPUT_PADDING, bottom: INPUT_PADDING, paddingTop: 0 },
 });

@@ -1,0 +1,26 @@
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+
+import { deviceNetwork } from './network';
+
+jest.mock('expo-network');
+
+it.each([
+  [{ isConnected: true, isInternetReachable: true }, true],
+  [{ isConnected: undefined, isInternetReachable: undefined }, true],
+  [{ isConnected: true, isInternetReachable: false }, false],
+  [{ isConnected: false, isInternetReachable: undefined }, false],
+])('maps the state %j to isOnline %j', async (state, expectedIsOnline) => {
+  getNetworkStateAsync.mockResolvedValue(state);
+
+  expect(await deviceNetwork.checkOnline()).toBe(expectedIsOnline);
+});
+
+it('reports a lost connection to the listener', () => {
+  const listener = jest.fn();
+  deviceNetwork.addOnlineListener(listener);
+  const [emitState] = addNetworkStateListener.mock.lastCall;
+
+  emitState({ isConnected: false });
+
+  expect(listener).toHaveBeenCalledWith(false);
+});

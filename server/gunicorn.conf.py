@@ -15,5 +15,8 @@ keepalive = 0
 # A restart lets running generations finish.
 graceful_timeout = 60
 
-# Workers share the language detector's memory, and an invalid setting stops the start-up.
+# Workers share the memory of the imported modules, and an invalid setting stops the start-up.
 preload_app = True
+
+# The control socket needs a writable home directory, and signals already manage the workers.
+control_socket_disable = True

@@ -40,6 +40,7 @@ class Settings(EnvironmentSettings):
     product_id: str = "deckbeam_pro_monthly"
     app_store_grace_days: NonNegativeInt = 0
     play_store_credentials_file: FilePath | None = None
+    play_store_api_url: str = "https://androidpublisher.googleapis.com/androidpublisher/v3"
 
 
 class ModelSettings(EnvironmentSettings):

@@ -22,7 +22,7 @@ from deckbeam.settings import Settings
 from dev.fake_text_model import FakeTextModel, skip_language_check
 
 # Exceeds the app's timeout of 60 seconds, so DECKBEAM_DEV_LATENCY_SCALE does not apply.
-_HANG_SECONDS = 120
+HANG_SECONDS = 120
 
 
 @dataclass(frozen=True)
@@ -39,8 +39,8 @@ class FaultInjector:
             case "truncated_stream":
                 return self._build_truncated_stream_response()
             case "hang":
-                time.sleep(_HANG_SECONDS)
-                raise GenerationTimeoutError(f"No response for {_HANG_SECONDS} seconds")
+                time.sleep(HANG_SECONDS)
+                raise GenerationTimeoutError(f"No response for {HANG_SECONDS} seconds")
             case "daily_limit":
                 raise DailyLimitReachedError("Daily limit reached")
             case "server_error":

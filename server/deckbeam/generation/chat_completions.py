@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 import httpx2
 import openai
+from openai.resources.chat import AsyncCompletions
 
 from deckbeam.generation.chat_responses import convert_status_error, parse_completion
 from deckbeam.generation.dialect import Dialect
@@ -32,13 +33,13 @@ class ChatCompletionsModel:
             timeout=_TIMEOUT,
             http_client=openai.DefaultAsyncHttpxClient(verify=self._ssl_context),
         ) as client:
-            yield _ChatCompletionsSession(self, client)
+            yield _ChatCompletionsSession(self, client.chat.completions)
 
 
 @dataclass(frozen=True)
 class _ChatCompletionsSession:
     model: ChatCompletionsModel
-    client: openai.AsyncOpenAI
+    completions: AsyncCompletions
 
     async def create_completion(self, prompt: Prompt) -> Completion:
         try:
@@ -65,7 +66,7 @@ class _ChatCompletionsSession:
         parameters = dialect.build_parameters(prompt, settings.max_output_tokens)
         if settings.reasoning_effort:
             parameters["reasoning_effort"] = settings.reasoning_effort
-        response = await self.client.chat.completions.with_raw_response.create(
+        response = await self.completions.with_raw_response.create(
             model=settings.name,
             messages=[
                 {"role": "system", "content": prompt.system_message},

@@ -20,10 +20,14 @@ _LAYOUTS_BY_NAME = {layout.lower(): layout for layout in Layout}
 
 
 def _coerce_text(value: object) -> object:
-    # Small models write null as a string.
-    if value in (None, "null"):
+    if value is None:
         return ""
     return normalize_text(value) if isinstance(value, str) else value
+
+
+def _coerce_nullable_text(value: object) -> object:
+    # Small models write null as a string.
+    return "" if value == "null" else _coerce_text(value)
 
 
 def _coerce_points(value: object) -> object:
@@ -35,6 +39,7 @@ def _coerce_layout(value: object) -> Layout:
 
 
 _Text = Annotated[str, BeforeValidator(_coerce_text)]
+_NullableText = Annotated[str, BeforeValidator(_coerce_nullable_text)]
 
 
 class _Draft(CamelCaseModel):
@@ -42,7 +47,7 @@ class _Draft(CamelCaseModel):
 
 
 class OutlineEntry(_Draft):
-    section: _Text = ""
+    section: _NullableText = ""
     layout: Annotated[Layout, BeforeValidator(_coerce_layout)] = Layout.BULLETS
     heading: _Text = ""
 
@@ -58,7 +63,7 @@ class SlideDraft(_Draft):
     stat_value: _Text = ""
     stat_label: _Text = ""
     quote_text: _Text = ""
-    quote_author: _Text = ""
+    quote_author: _NullableText = ""
     photo_keyword: _Text = ""
     speaker_notes: _Text
 

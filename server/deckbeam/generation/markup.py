@@ -7,15 +7,16 @@ from deckbeam.text import normalize_text, truncate_text
 
 # "> 50%" is a comparison, and "-5%" and "#1" lack the space that follows a marker.
 _BLOCK_MARKERS = regex.compile(r"^(?:(?:[-+*–—]|#{1,6})(?:\s+|$)|[•◦▪●‣・]\s*|>\s+(?=\p{L}))+")
-_CODE_SPAN = regex.compile(r"`+([^`]+)`+")
-_INLINE_MARKUP_PATTERNS = [
-    regex.compile(r"!?\[([^\[\]]+)\]\(https?://[^\s)]+\)"),
-    # The boundaries keep arithmetic such as 2*3*4, and identifiers such as snake_case_name.
-    regex.compile(r"(?<![A-Za-z0-9])\*\*(\S(?:.*?\S)??)\*\*"),
-    regex.compile(r"(?<![A-Za-z0-9*])\*([^\s*](?:[^*]*[^\s*])?)\*(?![A-Za-z0-9*])"),
-    regex.compile(r"(?<!\w)__(?![a-z]+__)([^\s_](?:[^_]*[^\s_])?)__(?!\w)"),
-    regex.compile(r"(?<!\w)_([^\s_](?:[^_]*[^\s_])?)_(?!\w)"),
-]
+# The boundaries keep arithmetic such as 2*3*4, and identifiers such as snake_case or __init__.
+_INLINE_MARKUP = regex.compile(
+    r"""
+      `+ (?P<code> [^`]+ ) `+
+    | !?\[ (?P<text> [^\[\]]+ ) \]\(https?://[^\s)]+\)
+    | (?<![A-Za-z0-9*]) (?P<marker> \*{1,3} ) (?P<text> [^\s*].*? ) (?<!\s\**) (?P=marker) (?!\*)
+    | (?<!\w) (?!__[a-z]+__) (?P<marker> __? ) (?P<text> [^\s_][^_]* ) (?<!\s) (?P=marker) (?!\w)
+    """,
+    regex.VERBOSE,
+)
 _LIST_NUMBER = regex.compile(r"^\(?(?P<number>\d{1,2})(?:[.)]\s+|[．、）](?!\d)\s*)")
 # These languages write ordinals with a period, as in the German date "3. Oktober".
 _ORDINAL_PERIOD_LANGUAGES = {
@@ -35,11 +36,7 @@ def clean_text(text: str, max_length: int) -> str:
 
 
 def remove_markup(text: str) -> str:
-    # The odd indexes hold the content of code spans, which is literal.
-    segments = _CODE_SPAN.split(_BLOCK_MARKERS.sub("", text))
-    for pattern in _INLINE_MARKUP_PATTERNS:
-        segments[::2] = [pattern.sub(r"\1", segment) for segment in segments[::2]]
-    return normalize_text("".join(segments))
+    return normalize_text(_remove_inline_markup(_BLOCK_MARKERS.sub("", text)))
 
 
 def remove_list_numbers(items: list[str], language: Language) -> list[str]:
@@ -47,6 +44,13 @@ def remove_list_numbers(items: list[str], language: Language) -> list[str]:
     if language in _ORDINAL_PERIOD_LANGUAGES and not _is_numbered_list(items):
         return items
     return [_LIST_NUMBER.sub("", item) for item in items]
+
+
+def _remove_inline_markup(text: str) -> str:
+    """Unwrap emphasis and links recursively. The content of a code span is literal."""
+    return _INLINE_MARKUP.sub(
+        lambda match: match["code"] or _remove_inline_markup(match["text"]), text
+    )
 
 
 def _is_numbered_list(items: list[str]) -> bool:

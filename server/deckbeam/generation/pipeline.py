@@ -65,6 +65,8 @@ class DeckPipeline:
     def _parse_slide(self, planned_slide: PlannedSlide, output: str) -> SlideEvent:
         slide = repair_slide(parse_slide_draft(output), planned_slide, self.request.language)
         visible_texts = [slide.subheading, slide.stat_label, slide.quote_text, *slide.points]
+        if planned_slide.needs_heading:
+            visible_texts.append(slide.heading)
         text_groups = [[text for text in visible_texts if text], [slide.speaker_notes or ""]]
         self.check_language(text_groups, self.request.language)
         return slide

@@ -73,7 +73,7 @@ class AppStoreVerifier:
             for encoded_certificate in jwt.get_unverified_header(token).get("x5c", [])
         ]
         signing_key = self._verify_certificate_chain(certificates)
-        payload = jwt.decode(token, signing_key, algorithms=["ES256"])
+        payload = jwt.decode(token, jwt.Key.load(signing_key, "ES256"), algorithms=["ES256"])
         transaction = _Transaction.model_validate(payload)
         _check_certificate_validity(certificates, transaction.signed_date)
         return transaction

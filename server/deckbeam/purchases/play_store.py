@@ -15,7 +15,6 @@ from deckbeam.purchases.verifier import InvalidPurchaseError, PurchaseProof, Sub
 from deckbeam.schemas import CamelCaseModel
 from deckbeam.settings import Settings
 
-_API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3"
 _OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 _REQUEST_TIMEOUT_SECONDS = 5
 # The token becomes a URL path segment, so it may not be a dot segment or contain a delimiter.
@@ -40,10 +39,11 @@ class _SubscriptionPurchase(CamelCaseModel):
 
 
 class PlayStoreVerifier:
-    def __init__(self, settings: Settings, api_url: str = _API_URL) -> None:
+    def __init__(self, settings: Settings) -> None:
         self._product_id = settings.product_id
         self._tokens_url = (
-            f"{api_url}/applications/{settings.application_id}/purchases/subscriptionsv2/tokens"
+            f"{settings.play_store_api_url}/applications/{settings.application_id}"
+            "/purchases/subscriptionsv2/tokens"
         )
         self._credentials: Credentials | None = None
         if settings.play_store_credentials_file:
@@ -72,10 +72,16 @@ class PlayStoreVerifier:
             raise StoreUnavailableError("DECKBEAM_PLAY_STORE_CREDENTIALS_FILE is not set")
         try:
             with AuthorizedSession(self._credentials) as session:
-                return session.get(f"{self._tokens_url}/{token}", timeout=_REQUEST_TIMEOUT_SECONDS)
+                response: requests.Response = session.request(
+                    "GET",
+                    f"{self._tokens_url}/{token}",
+                    timeout=_REQUEST_TIMEOUT_SECONDS,
+                    max_allowed_time=_REQUEST_TIMEOUT_SECONDS,
+                )
         except (requests.RequestException, GoogleAuthError) as error:
             # The message of a requests exception contains the URL, and therefore the token.
             raise StoreUnavailableError(f"request failed: {type(error).__name__}") from None
+        return response
 
 
 def _parse_purchase(response: requests.Response) -> _SubscriptionPurchase:

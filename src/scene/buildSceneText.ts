@@ -1,11 +1,10 @@
-import type { LanguageCode } from '@/deck/languages';
 import { normalizeLine } from '@/deck/text';
 
 import { BULLET_INDENTS_EM } from './bullets';
 import { selectFont } from './fonts';
 import { resolveFrame, type SceneContext } from './sceneContext';
 import type { TextBoxSpec } from './styles/types';
-import { detectDirection, DIRECTION_MARKS } from './text/direction';
+import { detectDirection, markOppositeDirection } from './text/direction';
 import { fitFontSize, getParagraphGap } from './text/fitText';
 import { getScriptTraits } from './text/scripts';
 import type { Direction, SceneText } from './types';
@@ -67,15 +66,4 @@ function resolveAlign(align: TextBoxSpec['align'], direction: Direction): SceneT
   if (align === 'center') return 'center';
   if (align === 'end') return direction === 'rtl' ? 'left' : 'right';
   return direction === 'rtl' ? 'right' : 'left';
-}
-
-/** Keeps the outer punctuation in order in, for example, an English point of a Hebrew list. */
-function markOppositeDirection(
-  paragraph: string,
-  boxDirection: Direction,
-  deckLanguage: LanguageCode
-): string {
-  const direction = detectDirection(paragraph, deckLanguage);
-  const mark = direction === boxDirection ? '' : DIRECTION_MARKS[direction];
-  return mark + paragraph + mark;
 }

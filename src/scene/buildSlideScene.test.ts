@@ -109,6 +109,12 @@ describe('direction', () => {
     expect(findTextBox(scene, 'points').paragraphs).toEqual(['עצים', '\u200EWhy trees?\u200E']);
   });
 
+  it('embeds a Hebrew point of an English list', () => {
+    const scene = buildScene({ points: ['Our first course', 'מבוא ל-Python 3'] });
+
+    expect(findTextBox(scene, 'points').paragraphs[1]).toBe('\u202Bמבוא ל-Python 3\u202C');
+  });
+
   it("gives an empty box the deck's direction", () => {
     const scene = buildScene({ points: [] }, { language: 'ar' });
 

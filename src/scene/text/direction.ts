@@ -3,7 +3,9 @@ import { isRightToLeft, type LanguageCode } from '@/deck/languages';
 import type { Direction } from '../types';
 
 /** Invisible characters that have a strong direction in the Unicode Bidirectional Algorithm. */
-export const DIRECTION_MARKS: Record<Direction, string> = { ltr: '\u200E', rtl: '\u200F' };
+const DIRECTION_MARKS: Record<Direction, string> = { ltr: '\u200E', rtl: '\u200F' };
+const RIGHT_TO_LEFT_EMBEDDING = '\u202B';
+const POP_DIRECTIONAL_FORMATTING = '\u202C';
 
 const RIGHT_TO_LEFT_RANGES = '\u0591-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC';
 const LATIN_RANGES = 'A-Za-zÀ-ÖØ-öø-ž';
@@ -41,6 +43,23 @@ export function detectDirection(text: string, deckLanguage: LanguageCode): Direc
   const leftToRightCount = wordDirections.length - rightToLeftCount;
   if (rightToLeftCount === leftToRightCount) return wordDirections[0];
   return rightToLeftCount > leftToRightCount ? 'rtl' : 'ltr';
+}
+
+/**
+ * Keeps a paragraph in its own order inside a list of the other direction. English in a Hebrew
+ * list needs marks only for its outer punctuation. Hebrew in an English list needs an embedding,
+ * because it can itself contain Latin words.
+ */
+export function markOppositeDirection(
+  paragraph: string,
+  listDirection: Direction,
+  deckLanguage: LanguageCode
+): string {
+  if (detectDirection(paragraph, deckLanguage) === listDirection) return paragraph;
+
+  return listDirection === 'rtl'
+    ? DIRECTION_MARKS.ltr + paragraph + DIRECTION_MARKS.ltr
+    : RIGHT_TO_LEFT_EMBEDDING + paragraph + POP_DIRECTIONAL_FORMATTING;
 }
 
 /**

@@ -69,7 +69,7 @@ const SCRIPTS_BY_NAME: Record<string, Script> = {
 
 const SCRIPTS = Object.values(SCRIPTS_BY_NAME);
 
-export interface ScriptTraits {
+interface ScriptTraits {
   language: LanguageCode;
   minLineHeightEm: number;
   requiresTinos: boolean;

@@ -27,7 +27,10 @@ export function buildSlideMasterPart(template: Template): Part {
     frame: TITLE_FRAME,
     color,
   };
-  const body = { ...getTemplateTextBox(template, 'bullets', 'points'), frame: BODY_FRAME, color };
+  const points = getTemplateTextBox(template, 'bullets', 'points');
+  // LibreOffice would add a transform of the master's bullet color to that of the layout.
+  const bullet = points.bullet && { ...points.bullet, color };
+  const body = { ...points, frame: BODY_FRAME, color, bullet };
   const textBoxes: SceneTextBox[] = [
     title,
     body,

@@ -21,6 +21,12 @@ it("stores the presenter's color as accent1, even if shapes take a shade of it",
   expect(accent.firstChild.getAttribute('val')).toBe('FFFFFF');
 });
 
+it('has no color transform in the master, which LibreOffice would apply twice', async () => {
+  const pptx = await exportPackage({ accentHex: '#FACC15' });
+
+  expect(pptx.findElements('ppt/slideMasters/', 'a:lumMod')).toEqual([]);
+});
+
 it('keeps a turned hue within 0 to 360 degrees, at which LibreOffice clamps it', async () => {
   const pptx = await exportPackage({ style: 'vibrant', accentHex: '#F97316' });
 

@@ -53,3 +53,44 @@ for (const [name, devOption] of Object.entries({
     await captureScreen(page, `generating-${name}`);
   });
 }
+
+test('Generating: timeout', async ({ app, page, generateRequests }) => {
+  await page.clock.install();
+  await app.selectDevOption('Hang');
+  await app.startGeneration();
+  await expect.poll(() => generateRequests.length).toBe(1);
+  await page.clock.fastForward(60_000);
+  await captureScreen(page, 'generating-timeout');
+});
+
+test('Generating: four of ten slides', async ({ app, page }) => {
+  // Delivers the outline and the first four slides, and keeps the stream open.
+  await page.addInitScript(() => {
+    const originalFetch = globalThis.fetch;
+    globalThis.fetch = async (request) => {
+      const response = await originalFetch(request);
+      const events = (await response.text())
+        .split(/(?<=\n\n)/)
+        .filter((event) => /"position": ?[0-3]\b/.test(event));
+      const body = new ReadableStream({
+        start: (controller) => controller.enqueue(new TextEncoder().encode(events.join(''))),
+      });
+      return new Response(body, response);
+    };
+  });
+  await app.launchApp();
+  await app.startGeneration({ style: 'Vibrant', accent: 'Violet' });
+  await expect(app.getVisibleText('4 of 10 slides')).toBeVisible();
+  await captureScreen(page, 'generating-slides');
+});
+
+test('Recovery', async ({ app, page }) => {
+  await app.launchApp();
+  await page.evaluate(async () => {
+    const connection = await globalThis.devEnvironment.services.openDatabase();
+    await connection.execAsync('PRAGMA user_version = 999');
+  });
+  await page.reload();
+  await expect(app.getButton('Try again')).toBeVisible();
+  await captureScreen(page, 'recovery');
+});

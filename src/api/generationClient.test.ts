@@ -142,6 +142,7 @@ describe('error response', () => {
     [429, '{"code":"rate_limited"}', 'rateLimited'],
     [403, '{"code":"pro_required"}', 'proRequired'],
     [503, '{"code":"unavailable"}', 'unavailable'],
+    [500, '{"code":"unavailable"}', 'server'],
     [502, '<html>Bad Gateway</html>', 'server'],
   ])('maps status %i with %s to %s, without a retry', async (status, text, expectedType) => {
     const fetch = jest.fn(async () => buildResponse(text, { status }));

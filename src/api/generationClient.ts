@@ -38,6 +38,8 @@ async function streamSlides(
     parseAs: 'stream',
     signal: request.signal,
   });
+  if (response.status === 500)
+    throw new GenerationError('server', 'The server returned status 500');
   if (!response.ok) throw convertErrorResponse(error);
 
   const contentType = response.headers.get('Content-Type');

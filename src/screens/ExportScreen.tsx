@@ -1,9 +1,9 @@
-import Download from 'lucide-react-native/icons/download';
 import FileX from 'lucide-react-native/icons/file-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ExportSummary } from '@/components/export/ExportSummary';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -48,21 +48,29 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): 
       {phase.status === 'ready' && (
         <ActionBar>
           <Button label="Share again" icon={Share} onPress={() => shareFile(phase.file)} />
-          {canSaveToDevice && (
+          <View style={styles.secondaryActions}>
+            {canSaveToDevice && (
+              <Button
+                variant="secondary"
+                label="Save to device"
+                style={styles.secondaryAction}
+                onPress={() => saveToDevice(phase.file)}
+              />
+            )}
             <Button
               variant="secondary"
-              label="Save to device"
-              icon={Download}
-              onPress={() => saveToDevice(phase.file)}
+              label={`Share as ${FORMAT_LABELS[otherFormat]}`}
+              style={styles.secondaryAction}
+              onPress={() => startExport(otherFormat)}
             />
-          )}
-          <Button
-            variant="secondary"
-            label={`Share as ${FORMAT_LABELS[otherFormat]}`}
-            onPress={() => startExport(otherFormat)}
-          />
+          </View>
         </ActionBar>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  secondaryActions: { flexDirection: 'row', gap: 10 },
+  secondaryAction: { flex: 1 },
+});

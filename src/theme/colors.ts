@@ -51,6 +51,7 @@ export const gradients = {
   primaryButton: ['#1D6FE8', '#1E40AF', '#0E1F4D'],
   highlightBorder: [colors.glow, colors.primary, '#1E3A8A'],
   progress: [colors.primary, colors.glow],
+  scrollEdge: ['rgba(3, 8, 20, 0)', colors.background],
   badge: ['#2563EB', '#7C3AED'],
 } as const;
 

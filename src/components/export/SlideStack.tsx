@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SlidePreview } from '@/components/slide/SlidePreview';
 import type { DeckDocument } from '@/deck/types';
+import { colors, radii } from '@/theme';
 
 const LAYER_OFFSET = 16;
 const LAYER_INSET = 18;
 /** Front to back. */
-const LAYER_OPACITIES = [1, 0.65, 0.35];
+const SHADE_OPACITIES = [0, 0.35, 0.62];
 
 interface Props {
   deckDocument: DeckDocument;
@@ -16,7 +17,7 @@ interface Props {
 
 /** The deck's first slides, each behind the previous one. */
 export function SlideStack({ deckDocument: { deck, slides }, width }: Props): ReactElement {
-  const stackedSlides = slides.slice(0, LAYER_OPACITIES.length);
+  const stackedSlides = slides.slice(0, SHADE_OPACITIES.length);
 
   return (
     <View
@@ -27,11 +28,7 @@ export function SlideStack({ deckDocument: { deck, slides }, width }: Props): Re
           key={slide.id}
           style={[
             index > 0 && styles.backLayer,
-            {
-              top: -index * LAYER_OFFSET,
-              zIndex: stackedSlides.length - index,
-              opacity: LAYER_OPACITIES[index],
-            },
+            { top: -index * LAYER_OFFSET, zIndex: stackedSlides.length - index },
           ]}>
           <SlidePreview
             variant="large"
@@ -40,6 +37,7 @@ export function SlideStack({ deckDocument: { deck, slides }, width }: Props): Re
             slideNumber={index + 1}
             width={width - 2 * index * LAYER_INSET}
           />
+          <View style={[styles.shade, { opacity: SHADE_OPACITIES[index] }]} />
         </View>
       ))}
     </View>
@@ -49,4 +47,9 @@ export function SlideStack({ deckDocument: { deck, slides }, width }: Props): Re
 const styles = StyleSheet.create({
   stack: { alignItems: 'center' },
   backLayer: { position: 'absolute' },
+  shade: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radii.slide,
+    backgroundColor: colors.background,
+  },
 });

@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_MARGIN } from '@/theme';
+import { gradients, SCREEN_MARGIN } from '@/theme';
 
 interface Props {
   direction?: 'column' | 'row';
@@ -10,9 +11,23 @@ interface Props {
 
 /** The buttons at the bottom of a screen, below its scrolling content. */
 export function ActionBar({ direction = 'column', children }: Props): ReactElement {
-  return <View style={[styles.bar, { flexDirection: direction }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, { flexDirection: direction }]}>
+      <LinearGradient colors={gradients.scrollEdge} style={styles.scrollEdge} />
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   bar: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: 10 },
+  // Fades out the content that scrolls behind the bar.
+  scrollEdge: {
+    position: 'absolute',
+    top: -8,
+    right: 0,
+    left: 0,
+    height: 8,
+    pointerEvents: 'none',
+  },
 });

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from './support/fixtures';
 
 test('acceptance 1: the preview follows each keystroke, in Minimal and the default accent', async ({
@@ -15,6 +17,36 @@ test('acceptance 1: the preview follows each keystroke, in Minimal and the defau
 
   await expect(app.getRadio('Minimal')).toBeChecked();
   await expect(app.getRadio('Blue')).toBeChecked();
+});
+
+test('acceptance 3: a Medium Bold deck in Spanish has 10 slides and the required layouts', async ({
+  app,
+  page,
+}) => {
+  const topic = 'La historia del café';
+  const spanishSample = readFileSync('server/dev/sample_decks/es.toml', 'utf8');
+
+  await app.generateDeck({ topic, style: 'Bold', length: 'Medium', language: 'Spanish' });
+
+  await expect(page.getByText('Slide 1 of 10')).toBeVisible();
+  expect(await app.queryRows('SELECT title, style, language FROM decks')).toEqual([
+    { title: topic, style: 'bold', language: 'es' },
+  ]);
+  const slides = await app.queryRows('SELECT * FROM slides ORDER BY position');
+  const layouts = slides.map((slide) => slide.layout);
+  expect([layouts[0], layouts[9]]).toEqual(['title', 'closing']);
+  expect(layouts).toEqual(expect.arrayContaining(['bigStat', 'quote']));
+  const texts = slides
+    .flatMap((slide) => [
+      slide.heading,
+      slide.subheading,
+      slide.statLabel,
+      slide.quoteText,
+      slide.speakerNotes,
+      ...JSON.parse(slide.points),
+    ])
+    .filter((text) => text !== null && text !== topic);
+  expect(texts.filter((text) => !spanishSample.includes(text))).toEqual([]);
 });
 
 test('an invalid response is requested twice, then reported', async ({ app, generateRequests }) => {

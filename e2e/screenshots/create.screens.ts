@@ -85,11 +85,7 @@ test('Generating: four of ten slides', async ({ app, page }) => {
 });
 
 test('Recovery', async ({ app, page }) => {
-  await app.launchApp();
-  await page.evaluate(async () => {
-    const connection = await globalThis.devEnvironment.services.openDatabase();
-    await connection.execAsync('PRAGMA user_version = 999');
-  });
+  await app.queryRows('PRAGMA user_version = 999');
   await page.reload();
   await expect(app.getButton('Try again')).toBeVisible();
   await captureScreen(page, 'recovery');

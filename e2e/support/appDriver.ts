@@ -43,6 +43,13 @@ export class AppDriver {
     await this.launchApp();
   }
 
+  queryRows(sql) {
+    return this.page.evaluate(async (query) => {
+      const connection = await globalThis.devEnvironment.services.openDatabase();
+      return connection.getAllAsync(query, []);
+    }, sql);
+  }
+
   async openTab(name) {
     await this.page.getByRole('tab', { name }).click();
   }

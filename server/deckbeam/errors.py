@@ -43,6 +43,9 @@ class DailyLimitReachedError(ApiError):
     code = ErrorCode.DAILY_LIMIT_REACHED
     status_code = HTTPStatus.TOO_MANY_REQUESTS
 
+    def __init__(self) -> None:
+        super().__init__("Daily limit reached")
+
 
 class RateLimitedError(ApiError):
     code = ErrorCode.RATE_LIMITED

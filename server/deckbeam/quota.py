@@ -95,7 +95,7 @@ def _check_daily_limit(
     completed_count = expiry_times.count(None)
     if completed_count >= daily_limit:
         _check_store_availability(entitlement)
-        raise DailyLimitReachedError("Daily limit reached")
+        raise DailyLimitReachedError
     if len(expiry_times) >= daily_limit:
         raise _QuotaReservedError("Generations in progress hold the rest of the daily quota")
 

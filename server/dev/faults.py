@@ -42,7 +42,7 @@ class FaultInjector:
                 time.sleep(HANG_SECONDS)
                 raise GenerationTimeoutError(f"No response for {HANG_SECONDS} seconds")
             case "daily_limit":
-                raise DailyLimitReachedError("Daily limit reached")
+                raise DailyLimitReachedError
             case "server_error":
                 raise ApiError("Internal server error")
             case "topic_refused":

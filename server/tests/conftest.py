@@ -63,13 +63,13 @@ def migrate_app():
     """Return a function that migrates an app's database and returns its test client."""
     engines = []
 
-    def migrate(app):
+    def upgrade_database(app):
         with app.app_context():
             upgrade()
             engines.append(db.engine)
         return app.test_client()
 
-    yield migrate
+    yield upgrade_database
     for engine in engines:
         engine.dispose()
 
@@ -78,7 +78,7 @@ def migrate_app():
 def create_client(model_server, language_detector, migrate_app):
     """Return a factory of clients whose app calls `model` through the real model client."""
 
-    def create(purchase_verifier=None, **overrides):
+    def create_test_client(purchase_verifier=None, **overrides):
         settings = Settings(**{"retry_backoff_seconds": 0, **overrides})
         model_settings = ModelSettings(
             base_url=f"{model_server.url}/v1", name="test-model", api_key="test-key"
@@ -92,7 +92,7 @@ def create_client(model_server, language_detector, migrate_app):
             )
         )
 
-    return create
+    return create_test_client
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ import { normalizeLine, truncateAtWordBoundary } from './text';
 import type { ClaimType, Deck, DeckDocument, Slide, SlideContent } from './types';
 
 /** The presenter's choices on Home. */
-export type DeckOptions = Pick<Deck, 'topic' | 'language' | 'style' | 'length' | 'accentHex'>;
+type DeckOptions = Pick<Deck, 'topic' | 'language' | 'style' | 'length' | 'accentHex'>;
 
 function convertTopicToTitle(topic: string): string {
   return truncateAtWordBoundary(normalizeLine(topic), TEXT_LIMITS.deckTitle);

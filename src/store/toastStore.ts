@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'info' | 'success' | 'danger';
 }

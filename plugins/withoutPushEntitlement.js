@@ -1,0 +1,12 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * Removes the APNs entitlement that expo-notifications adds: the reminder is a local notification.
+ * Mods run in reverse order, so app.json must list this plugin before expo-notifications.
+ */
+module.exports = function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+};

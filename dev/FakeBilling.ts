@@ -11,8 +11,11 @@ import { createStore, type StoreApi } from 'zustand';
 export const BILLING_STATE_LABELS = {
   free: 'Free',
   pro: 'Pro',
+  proEnding: 'Pro, renewal off',
   expired: 'Expired',
   unreachable: 'Store unreachable',
+  unresponsive: 'Store unresponsive',
+  purchaseCancelled: 'Purchase cancelled',
   purchaseRefused: 'Purchase refused',
   purchasePending: 'Purchase pending',
 };
@@ -31,12 +34,13 @@ export class FakeBilling implements BillingService {
   }
 
   async getProduct(): Promise<Product> {
-    this.requestState();
+    await this.requestState();
     return { price: '$7.99', billingPeriod: 'P1M' };
   }
 
   async purchase(): Promise<PurchaseOutcome> {
-    const state = this.requestState();
+    const state = await this.requestState();
+    if (state === 'purchaseCancelled') return 'cancelled';
     if (state === 'purchaseRefused') return 'refused';
     if (state === 'purchasePending') return 'pending';
 
@@ -49,12 +53,15 @@ export class FakeBilling implements BillingService {
   }
 
   async getEntitlement(): Promise<StoreEntitlement> {
-    if (this.requestState() !== 'pro') return FREE_ENTITLEMENT;
+    const state = await this.requestState();
+    // Both real stores report an expired subscription as no subscription.
+    if (state !== 'pro' && state !== 'proEnding') return FREE_ENTITLEMENT;
+
     return {
       isPro: true,
       productId: PRO_PRODUCT_ID,
       expiresAt: dayjs().add(1, 'month').toISOString(),
-      willRenew: true,
+      willRenew: state === 'pro',
       purchaseProof: `AppStore dev-pro:${this.subscriptionId}`,
     };
   }
@@ -63,7 +70,19 @@ export class FakeBilling implements BillingService {
     return this.stateStore.subscribe(() => listener());
   }
 
-  private requestState(): FakeBillingState {
+  private waitForStateChange(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = this.stateStore.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  /** In state `unresponsive`, a request stays pending until another state is selected. */
+  private async requestState(): Promise<FakeBillingState> {
+    while (this.stateStore.getState() === 'unresponsive') await this.waitForStateChange();
+
     const state = this.stateStore.getState();
     if (state === 'unreachable') throw new Error('FakeBilling is in state "unreachable"');
     return state;

@@ -34,10 +34,9 @@ export class FakeReminders implements ReminderService {
     return this.stateStore.getState().permission;
   }
 
-  async requestPermission(): Promise<ReminderPermission> {
+  async requestPermission(): Promise<void> {
     if ((await this.permission()) === 'undetermined') {
       this.stateStore.setState({ permission: 'granted' });
     }
-    return this.permission();
   }
 }

@@ -11,6 +11,8 @@ import type { DevEnvironment } from '../devEnvironment';
 import { BILLING_STATE_LABELS } from '../FakeBilling';
 import { GENERATION_FAULT_LABELS } from '../generationFaults';
 import { OptionGroup } from './OptionGroup';
+import { ReminderControls } from './ReminderControls';
+import { FakeReminders } from '../FakeReminders';
 
 interface Props {
   environment: DevEnvironment;
@@ -20,11 +22,20 @@ interface Props {
 /** Controls for the stand-ins, behind a handle on the right edge of the screen. */
 export function DevPanel({ environment, onResetInstall }: Props): ReactElement {
   const { billing, faultStore } = environment;
+  const { reminders } = environment.services;
   const [isOpen, setIsOpen] = useState(false);
   const billingState = useStore(billing.stateStore);
   const fault = useStore(faultStore);
 
   const closePanel = (): void => setIsOpen(false);
+
+  async function resetInstall(): Promise<void> {
+    if (reminders instanceof FakeReminders) {
+      reminders.stateStore.setState(reminders.stateStore.getInitialState());
+    }
+    await onResetInstall();
+    closePanel();
+  }
 
   return (
     <>
@@ -57,11 +68,8 @@ export function DevPanel({ environment, onResetInstall }: Props): ReactElement {
               selectedValue={fault}
               onSelect={(selectedFault) => faultStore.setState(selectedFault)}
             />
-            <Button
-              variant="danger"
-              label="Reset install"
-              onPress={() => onResetInstall().then(closePanel)}
-            />
+            {reminders instanceof FakeReminders && <ReminderControls reminders={reminders} />}
+            <Button variant="danger" label="Reset install" onPress={resetInstall} />
           </ScrollView>
         </Screen>
       </Modal>

@@ -26,10 +26,28 @@ export const FREE_ENTITLEMENT: StoreEntitlement = {
   purchaseProof: null,
 };
 
+export interface SubscriptionTerm {
+  /** `unverified` means that the paid period is over, and the store has not said what followed. */
+  type: 'renews' | 'ends' | 'unverified';
+  endDate: Date;
+}
+
+function getGracePeriodEnd({ expiresAt, lastVerifiedAt }: Entitlement): Date {
+  return dayjs(expiresAt ?? lastVerifiedAt)
+    .add(UNVERIFIED_GRACE_DAYS, 'day')
+    .toDate();
+}
+
 /** Returns whether a stored `entitlement` grants Pro while the store has not confirmed it. */
 export function isStoredEntitlementValid(entitlement: Entitlement | null, now: Date): boolean {
-  if (!entitlement?.isPro) return false;
+  return entitlement !== null && entitlement.isPro && now <= getGracePeriodEnd(entitlement);
+}
 
-  const expiresAt = dayjs(entitlement.expiresAt ?? entitlement.lastVerifiedAt);
-  return !expiresAt.add(UNVERIFIED_GRACE_DAYS, 'day').isBefore(now);
+/** Returns what happens next to a Pro `entitlement`, or null if it has no `expiresAt`. */
+export function getSubscriptionTerm(entitlement: Entitlement, now: Date): SubscriptionTerm | null {
+  if (!entitlement.expiresAt) return null;
+
+  const endDate = new Date(entitlement.expiresAt);
+  if (endDate < now) return { type: 'unverified', endDate: getGracePeriodEnd(entitlement) };
+  return { type: entitlement.willRenew ? 'renews' : 'ends', endDate };
 }

@@ -5,7 +5,7 @@ import type { PaywallTrigger } from '@/navigation/routes';
 
 import { useAppContainer } from './useAppContainer';
 
-type RequirePro = (trigger: PaywallTrigger, action: () => void) => void;
+type RequirePro = (trigger: PaywallTrigger, action?: () => void) => void;
 
 /** Returns a function that runs `action` now with Pro, or after subscribing on the Paywall. */
 export function useProGate(): RequirePro {
@@ -15,9 +15,9 @@ export function useProGate(): RequirePro {
   return useCallback(
     (trigger, action) => {
       if (entitlementStore.getState().isPro) {
-        action();
+        action?.();
       } else {
-        paywallStore.getState().setPendingAction(action);
+        paywallStore.getState().setPendingAction(action ?? null);
         navigation.navigate('Paywall', { trigger });
       }
     },

@@ -32,7 +32,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           icon={Crown}
           tone="success"
           title="Welcome to Pro"
-          message="Export, Long decks and unlimited generation are yours."
+          message="Every feature is now yours."
         />
       ) : (
         <>
@@ -67,5 +67,5 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  content: { gap: 14, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
 });

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -7,7 +8,8 @@ export interface ReminderService {
   schedule(at: Date): Promise<string>;
   cancel(id: string): Promise<void>;
   permission(): Promise<ReminderPermission>;
-  requestPermission(): Promise<ReminderPermission>;
+  /** Shows the system prompt, and resolves once it is answered. */
+  requestPermission(): Promise<void>;
 }
 
 const CHANNEL_ID = 'reminders';
@@ -15,10 +17,22 @@ const CHANNEL_ID = 'reminders';
 const NOTIFICATION_ID = 'inactivity-reminder';
 
 async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
+}
+
+async function getPermission(): Promise<ReminderPermission> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (Platform.OS !== 'android') return status;
+
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  // Android 13 reports "denied" before the first prompt too. The channel is created with it.
+  if (!channel) return status === 'denied' && canAskAgain ? 'undetermined' : status;
+  // The system settings can block the channel while the app keeps its permission.
+  return channel.importance === Notifications.AndroidImportance.NONE ? 'denied' : status;
 }
 
 export const deviceReminders: ReminderService = {
@@ -37,11 +51,11 @@ export const deviceReminders: ReminderService = {
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  permission: getPermission,
 
   async requestPermission() {
     // Android 13 shows the permission prompt only after a channel exists.
     await createAndroidChannel();
-    return (await Notifications.requestPermissionsAsync()).status;
+    await Notifications.requestPermissionsAsync({ android: {}, ios: { allowAlert: true } });
   },
 };

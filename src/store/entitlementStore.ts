@@ -12,9 +12,10 @@ import { runInBackground } from './backgroundTask';
 
 export type BillingRequest = 'purchase' | 'restore';
 
-/** `unconfirmed` means that the store accepted a purchase, but has not reported the subscription. */
-export type BillingOutcome =
-  PurchaseOutcome | 'unconfirmed' | 'restored' | 'nothingToRestore' | 'unavailable';
+type RestoreOutcome = 'restored' | 'nothingToRestore' | 'cancelled' | 'unavailable';
+
+/** `unconfirmed`: the store accepted a purchase, but has not reported the subscription. */
+export type BillingOutcome = PurchaseOutcome | 'unconfirmed' | RestoreOutcome;
 
 export interface EntitlementState {
   /** Null until the store has answered once. */
@@ -25,7 +26,7 @@ export interface EntitlementState {
   /** Asks the store. If it is unreachable, the stored entitlement holds for its grace period. */
   verifyEntitlement(): Promise<void>;
   purchasePro(): Promise<BillingOutcome>;
-  restorePurchases(): Promise<BillingOutcome>;
+  restorePurchases(): Promise<RestoreOutcome>;
 }
 
 export type EntitlementStore = StoreApi<EntitlementState>;
@@ -49,10 +50,10 @@ export async function loadEntitlementStore(
       runInBackground('save entitlement', repository.saveEntitlement(entitlement));
     }
 
-    async function runRequest(
+    async function runRequest<Outcome extends BillingOutcome>(
       request: BillingRequest,
-      sendRequest: () => Promise<BillingOutcome>
-    ): Promise<BillingOutcome> {
+      sendRequest: () => Promise<Outcome>
+    ): Promise<Outcome | 'cancelled' | 'unavailable'> {
       if (get().activeRequest) return 'cancelled';
       set({ activeRequest: request });
       try {

@@ -6,7 +6,7 @@ import type { ReminderPermission, ReminderService } from '@/services/reminders';
 
 import type { SettingsStore } from './settingsStore';
 
-const REMINDER_DELAY_DAYS = 3;
+export const REMINDER_DELAY_DAYS = 3;
 
 export interface ReminderState {
   permission: ReminderPermission;
@@ -14,6 +14,7 @@ export interface ReminderState {
   rescheduleReminder(): Promise<void>;
   /** Shows the system prompt if reminders are enabled and it has never been answered. */
   requestPermission(): Promise<void>;
+  setReminderEnabled(reminderEnabled: boolean): Promise<void>;
 }
 
 export type ReminderStore = StoreApi<ReminderState>;
@@ -25,30 +26,52 @@ export function createReminderStore(
   // Overlapping runs would each cancel the same id, and each schedule a reminder.
   const mutex = new Mutex();
 
-  return createStore<ReminderState>((set, get) => ({
-    permission: 'undetermined',
+  async function cancelReminder(): Promise<void> {
+    const { settings, updateSettings } = settingsStore.getState();
+    if (!settings.scheduledReminderId) return;
 
-    rescheduleReminder: () =>
-      mutex.runExclusive(async () => {
-        const permission = await reminders.permission();
-        set({ permission });
+    await reminders.cancel(settings.scheduledReminderId);
+    await updateSettings({ scheduledReminderId: null });
+  }
 
-        const { settings, updateSettings } = settingsStore.getState();
-        if (settings.scheduledReminderId) await reminders.cancel(settings.scheduledReminderId);
+  async function scheduleReminder(): Promise<void> {
+    const id = await reminders.schedule(dayjs().add(REMINDER_DELAY_DAYS, 'day').toDate());
+    try {
+      await settingsStore.getState().updateSettings({ scheduledReminderId: id });
+    } catch (error) {
+      // A reminder whose id is not stored could never be cancelled.
+      await reminders.cancel(id);
+      throw error;
+    }
+  }
 
-        const scheduledReminderId =
-          settings.reminderEnabled && permission === 'granted'
-            ? await reminders.schedule(dayjs().add(REMINDER_DELAY_DAYS, 'day').toDate())
-            : null;
-        await updateSettings({ scheduledReminderId });
-      }),
+  const isEnabled = (): boolean => settingsStore.getState().settings.reminderEnabled;
 
-    async requestPermission() {
-      const { reminderEnabled } = settingsStore.getState().settings;
-      if (!reminderEnabled || (await reminders.permission()) !== 'undetermined') return;
+  return createStore<ReminderState>((set, get) => {
+    async function replaceReminder(): Promise<void> {
+      await cancelReminder();
+      const permission = await reminders.permission();
+      set({ permission });
+      if (isEnabled() && permission === 'granted') await scheduleReminder();
+    }
 
-      await reminders.requestPermission();
-      await get().rescheduleReminder();
-    },
-  }));
+    return {
+      permission: 'undetermined',
+
+      rescheduleReminder: () => mutex.runExclusive(replaceReminder),
+
+      requestPermission: () =>
+        mutex.runExclusive(async () => {
+          if (!isEnabled() || (await reminders.permission()) !== 'undetermined') return;
+          await reminders.requestPermission();
+          await replaceReminder();
+        }),
+
+      async setReminderEnabled(reminderEnabled) {
+        await settingsStore.getState().updateSettings({ reminderEnabled });
+        await get().rescheduleReminder();
+        await get().requestPermission();
+      },
+    };
+  });
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Settings, SettingsRepository } from '@/database/settingsRepository';
@@ -6,7 +7,7 @@ import type { AppServices } from '@/services/appServices';
 
 export interface SettingsState {
   settings: Settings;
-  /** Applies `changes` at once. If the write fails, restores the stored settings and rejects. */
+  /** Applies `changes` at once. If the write fails, reverts those changes alone and rejects. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
 }
 
@@ -35,19 +36,30 @@ export async function loadSettingsStore(
   let storedSettings =
     (await repository.loadSettings()) ?? (await insertInitialSettings(repository, services));
 
-  return createStore<SettingsState>((set, get) => ({
+  const pendingChanges = new Set<Partial<Settings>>();
+  const mutex = new Mutex();
+
+  function mergePendingChanges(): Settings {
+    return Object.assign({}, storedSettings, ...pendingChanges);
+  }
+
+  async function saveChanges(changes: Partial<Settings>): Promise<void> {
+    const settings = { ...storedSettings, ...changes };
+    await repository.saveSettings(settings);
+    storedSettings = settings;
+  }
+
+  return createStore<SettingsState>((set) => ({
     settings: storedSettings,
 
     async updateSettings(changes) {
-      const settings = { ...get().settings, ...changes };
-      set({ settings });
+      pendingChanges.add(changes);
+      set({ settings: mergePendingChanges() });
       try {
-        await repository.saveSettings(settings);
-        storedSettings = settings;
-      } catch (error) {
-        // A later update that is still pending writes these changes too.
-        if (get().settings === settings) set({ settings: storedSettings });
-        throw error;
+        await mutex.runExclusive(() => saveChanges(changes));
+      } finally {
+        pendingChanges.delete(changes);
+        set({ settings: mergePendingChanges() });
       }
     },
   }));

@@ -40,5 +40,5 @@ export function PaywallHeadline({ trigger }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 22 },
+  container: { gap: 18 },
 });

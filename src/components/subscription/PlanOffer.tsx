@@ -66,8 +66,8 @@ export function PlanOffer({ product, onReload }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  offer: { gap: 10 },
-  card: { minHeight: 68, justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 10 },
+  offer: { gap: 8 },
+  card: { minHeight: 64, justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 10 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -47,13 +47,16 @@ export function usePaywall(): Paywall {
   const { product, reloadProduct } = useProduct();
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
 
+  // The same message already replaces the price.
+  const isOutcomeRedundant = outcome === 'unavailable' && product === 'unavailable';
+
   usePendingAction(isPro);
 
   return {
     product,
     isPro,
     activeRequest,
-    outcome: activeRequest ? null : outcome,
+    outcome: activeRequest || isOutcomeRedundant ? null : outcome,
     reloadProduct,
     purchasePro: () => void purchasePro().then(setOutcome),
     restorePurchases: () => void restorePurchases().then(setOutcome),

@@ -1,0 +1,32 @@
+import { expect } from '@playwright/test';
+
+/** Generates the 2 free decks of the day, and stays in the editor of the second. */
+export async function spendFreeGenerations(app) {
+  await app.generateDeck({ length: 'Short' });
+  await app.getButton('Back').click();
+  await app.generateDeck({ length: 'Short' });
+}
+
+export async function openPaywallFromAccount(app) {
+  await app.openTab('Account');
+  await app.getButton('Upgrade to Pro').click();
+}
+
+export function getReminderToggle(app) {
+  return app.page.getByRole('switch', { name: 'Reminder' });
+}
+
+export async function expectPendingReminderCount(app, expectedCount) {
+  const panel = app.page.getByRole('dialog', { name: 'Dev panel' });
+  const reminderList = panel.getByRole('list', { name: 'Pending reminders' });
+  await app.getButton('Open dev panel').click();
+  await expect(reminderList).toBeAttached();
+  await expect(reminderList.getByRole('listitem')).toHaveCount(expectedCount);
+  await panel.getByRole('button', { name: 'Done' }).click();
+  await expect(panel).toBeHidden();
+}
+
+/** In the browser, AppState reports `active` on each `visibilitychange` of a visible page. */
+export async function returnToForeground(app) {
+  await app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}

@@ -81,7 +81,7 @@ export function useAccount(): Account {
     isNotificationDenied: permission === 'denied',
     openPaywall: () => requirePro('upgrade'),
     manageSubscription: () => reportFailure('openStore', links.openUrl(getManagementUrl())),
-    restorePurchases: restoreWithToast,
+    restorePurchases: () => void restoreWithToast(),
     setDefaultLanguage: (defaultLanguage) =>
       reportFailure('saveSetting', updateSettings({ defaultLanguage })),
     setDefaultStyle: (defaultStyle) =>

@@ -57,7 +57,10 @@ export function usePaywall(): Paywall {
     isPro,
     activeRequest,
     outcome: activeRequest || isOutcomeRedundant ? null : outcome,
-    reloadProduct,
+    reloadProduct() {
+      setOutcome(null);
+      reloadProduct();
+    },
     purchasePro: () => void purchasePro().then(setOutcome),
     restorePurchases: () => void restorePurchases().then(setOutcome),
   };

@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl } from '@/testing/renderApp';
+import { launchApp } from '@/testing/subscriptionSteps';
+
+import openApiDocument from '../../server/openapi.json';
+
+const DISCLOSURES = {
+  topic: /^Your topic/,
+  language: /language.* you chose/,
+  style: /style.* you chose/,
+  length: /length you chose/,
+  installId: /random ID for this install/,
+  'X-Local-Date': /today's date on your phone/,
+  Authorization: /store's proof of purchase/,
+};
+
+it('discloses every field and header of POST /generate', async () => {
+  const fieldNames = Object.keys(openApiDocument.components.schemas.GenerateRequest.properties);
+  const headerNames = openApiDocument.paths['/generate'].post.parameters.map(({ name }) => name);
+  await launchApp();
+
+  await pressControl('link', /Privacy$/);
+
+  const disclosedNames = Object.keys(DISCLOSURES).filter((name) =>
+    screen.queryByText(DISCLOSURES[name])
+  );
+  expect(new Set(disclosedNames)).toEqual(new Set([...fieldNames, ...headerNames]));
+});

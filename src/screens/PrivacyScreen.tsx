@@ -32,8 +32,8 @@ const SECTIONS: LegalSection[] = [
     points: [
       'It neither stores nor logs your topic or your slides.',
       'For a few days, how often you generated, under your install ID and IP address or, with Pro, your subscription.',
-      'With Pro, an ID for your subscription and its end date, until a few weeks after it ends.',
-      "A log of each generation's time, language, length and result, with nothing that identifies you.",
+      'With Pro, an ID for your subscription and its end date, until about a week after it ends.',
+      "A log of each generation's time, language, length and result, and of errors. It doesn't say who you are.",
     ],
   },
   {

@@ -42,3 +42,10 @@ export async function swipeHorizontally(locator, distance) {
 export function listThumbnailFiles(page) {
   return page.evaluate(() => globalThis.devEnvironment.services.thumbnailFiles.listFileNames());
 }
+
+export function deleteThumbnailFiles(page) {
+  return page.evaluate(async () => {
+    const { thumbnailFiles } = globalThis.devEnvironment.services;
+    await Promise.all((await thumbnailFiles.listFileNames()).map(thumbnailFiles.deleteFile));
+  });
+}

@@ -33,7 +33,7 @@ export function MyDecksScreen(): ReactElement {
           icon={CircleAlert}
           tone="danger"
           title="Couldn't load your decks"
-          message="Nothing has been deleted. Try again, or restart the app.">
+          message="Nothing has been deleted. Try again.">
           <Button label="Retry" icon={RefreshCw} onPress={myDecks.loadDecks} style={styles.retry} />
         </StatusMessage>
       );
@@ -100,7 +100,7 @@ export function MyDecksScreen(): ReactElement {
       )}
       {selectedDeck && overlay === 'delete' && (
         <DeleteDeckDialog
-          title={selectedDeck.title}
+          deck={selectedDeck}
           onDelete={() => myDecks.confirmDelete(selectedDeck.id)}
           onCancel={myDecks.closeOverlay}
         />

@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function DeckCard({ deck, lastEditedLabel, isOnScreen, onAction }: Props): ReactElement {
-  const { thumbnailWidth } = useDeckRowMetrics();
+  const { thumbnailSize } = useDeckRowMetrics();
   // No job runs while My Decks has focus, so a deck that is still `generating` was interrupted.
   const isReady = deck.status === 'ready';
   const statusLabel = isReady ? formatCount(deck.slideCount, 'slide') : 'Failed';
@@ -40,7 +40,7 @@ export function DeckCard({ deck, lastEditedLabel, isOnScreen, onAction }: Props)
         <View style={styles.retry}>
           <RetryTile
             deckTitle={deck.title}
-            width={thumbnailWidth}
+            size={thumbnailSize}
             onPress={() => onAction('retry')}
           />
         </View>
@@ -54,7 +54,7 @@ export function DeckCard({ deck, lastEditedLabel, isOnScreen, onAction }: Props)
           <DeckThumbnail
             key={deck.updatedAt}
             deck={deck}
-            width={thumbnailWidth}
+            size={thumbnailSize}
             isOnScreen={isOnScreen}
           />
         )}
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingLeft: 10,
   },
-  labels: { flex: 1, gap: 4 },
+  labels: { flex: 1, alignItems: 'flex-start', gap: 4 },
 });

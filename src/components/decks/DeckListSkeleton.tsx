@@ -3,19 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { DECK_ROW_GAP, useDeckRowMetrics } from '@/hooks/decks/useDeckRowMetrics';
-import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
 import { colors, radii, SCREEN_MARGIN } from '@/theme';
 
 const ROW_OPACITIES = [1, 0.65, 0.3];
 
 export function DeckListSkeleton(): ReactElement {
-  const { rowHeight, thumbnailWidth } = useDeckRowMetrics();
+  const { rowHeight, thumbnailSize } = useDeckRowMetrics();
 
   return (
     <View accessible role="progressbar" aria-label="Loading decks" style={styles.list}>
       {ROW_OPACITIES.map((opacity) => (
         <Card key={opacity} style={[styles.row, { height: rowHeight - DECK_ROW_GAP, opacity }]}>
-          <View style={[styles.thumbnail, { width: thumbnailWidth }]} />
+          <View style={[styles.thumbnail, thumbnailSize]} />
           <View style={styles.lines}>
             <View style={[styles.line, styles.title]} />
             <View style={[styles.line, styles.caption]} />
@@ -30,7 +29,6 @@ const styles = StyleSheet.create({
   list: { flex: 1, gap: DECK_ROW_GAP, paddingHorizontal: SCREEN_MARGIN, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 10 },
   thumbnail: {
-    aspectRatio: SLIDE_WIDTH / SLIDE_HEIGHT,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.raisedSurface,
   },

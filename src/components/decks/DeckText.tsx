@@ -7,16 +7,14 @@ import { detectDirection, forceDirection } from '@/scene/text/direction';
 interface Props extends Omit<ComponentProps<typeof AppText>, 'align' | 'children' | 'style'> {
   text: string;
   language: LanguageCode;
-  /** `start` aligns right-to-left text to the right. */
-  align?: 'left' | 'start';
 }
 
 /** One paragraph of a deck's own text in the app's font, in that text's writing direction. */
-export function DeckText({ text, language, align = 'left', ...textProps }: Props): ReactElement {
+export function DeckText({ text, language, ...textProps }: Props): ReactElement {
   const direction = detectDirection(text, language);
   return (
     <AppText
-      align={align === 'start' && direction === 'rtl' ? 'right' : 'left'}
+      align={direction === 'rtl' ? 'right' : 'left'}
       style={{ writingDirection: direction }}
       {...textProps}>
       {forceDirection(text, direction)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Deck } from '@/deck/types';
 import { useDeckListStore } from '@/hooks/useAppContainer';
-import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
+import type { Size } from '@/scene/types';
 import { colors, radii } from '@/theme';
 
 import { LiveThumbnail } from './LiveThumbnail';
@@ -12,17 +12,17 @@ import { LiveThumbnail } from './LiveThumbnail';
 interface Props {
   /** One revision of a deck: the parent changes `key` when `updatedAt` changes. */
   deck: Deck;
-  width: number;
+  size: Size;
   isOnScreen: boolean;
 }
 
 /** The cached image of the deck's first slide, or the slide itself if that image does not load. */
-export function DeckThumbnail({ deck, width, isOnScreen }: Props): ReactElement {
+export function DeckThumbnail({ deck, size, isOnScreen }: Props): ReactElement {
   const thumbnailCache = useDeckListStore((state) => state.thumbnailCache);
   const [imageUri, setImageUri] = useState<string | null>(() => thumbnailCache.resolveUri(deck));
 
   return (
-    <View aria-hidden style={[styles.frame, { width }]}>
+    <View aria-hidden style={[styles.frame, size]}>
       {imageUri ? (
         <Image
           testID="cached-thumbnail"
@@ -33,7 +33,7 @@ export function DeckThumbnail({ deck, width, isOnScreen }: Props): ReactElement 
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <LiveThumbnail deck={deck} width={width} isOnScreen={isOnScreen} />
+        <LiveThumbnail deck={deck} size={size} isOnScreen={isOnScreen} />
       )}
       <View style={styles.outline} />
     </View>
@@ -42,7 +42,6 @@ export function DeckThumbnail({ deck, width, isOnScreen }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: SLIDE_WIDTH / SLIDE_HEIGHT,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.raisedSurface,
     overflow: 'hidden',

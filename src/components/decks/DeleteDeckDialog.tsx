@@ -1,25 +1,41 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
-import { quoteText } from '@/deck/deckLabels';
+import type { Deck } from '@/deck/types';
+
+import { DeckText } from './DeckText';
 
 interface Props {
-  title: string;
+  deck: Deck;
   onDelete: () => void;
   onCancel: () => void;
 }
 
-export function DeleteDeckDialog({ title, onDelete, onCancel }: Props): ReactElement {
+export function DeleteDeckDialog({ deck, onDelete, onCancel }: Props): ReactElement {
   return (
     <Dialog
       icon={Trash}
       tone="danger"
       title="Delete this deck?"
-      message={`This removes ${quoteText(title)} with its slides and photos. It can't be undone.`}
+      message="Its slides and photos will be removed from Deckbeam. This can't be undone."
       confirmLabel="Delete"
       onConfirm={onDelete}
-      onCancel={onCancel}
-    />
+      onCancel={onCancel}>
+      <Card style={styles.deck}>
+        <DeckText
+          variant="strongBody"
+          text={deck.title}
+          language={deck.language}
+          numberOfLines={3}
+        />
+      </Card>
+    </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  deck: { alignItems: 'center', paddingHorizontal: 16, paddingVertical: 12 },
+});

@@ -7,28 +7,29 @@ import { useFirstSlide } from '@/hooks/decks/useFirstSlide';
 import { useThumbnailCapture } from '@/hooks/decks/useThumbnailCapture';
 import { useAppContainer } from '@/hooks/useAppContainer';
 import { buildSlideScene } from '@/scene/buildSlideScene';
+import type { Size } from '@/scene/types';
 
 interface Props {
   deck: Deck;
-  width: number;
+  size: Size;
   isOnScreen: boolean;
 }
 
 /** Loads and draws the deck's first slide once its row is on screen, and caches an image of it. */
-export function LiveThumbnail({ deck, width, isOnScreen }: Props): ReactElement | null {
+export function LiveThumbnail({ deck, size, isOnScreen }: Props): ReactElement | null {
   const { photoFiles } = useAppContainer().services;
   const slide = useFirstSlide(deck.id, isOnScreen);
   const scene = useMemo(() => slide && buildSlideScene(slide, deck, 1), [slide, deck]);
   const photoUri = scene?.photo?.uri;
   // A photo decodes asynchronously, so a capture could show an empty frame in its place.
-  const viewRef = useThumbnailCapture(deck, width, isOnScreen && scene !== null && !photoUri);
+  const viewRef = useThumbnailCapture(deck, size, isOnScreen && scene !== null && !photoUri);
 
   if (!scene) return null;
   return (
-    <View ref={viewRef} testID="live-thumbnail" collapsable={false}>
+    <View ref={viewRef} testID="live-thumbnail" collapsable={false} style={size}>
       <SlideView
         scene={scene}
-        width={width}
+        width={size.width}
         photoSourceUri={photoUri ? photoFiles.resolveUri(photoUri) : undefined}
       />
     </View>

@@ -4,22 +4,22 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SpringPressable } from '@/components/ui/SpringPressable';
-import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
+import type { Size } from '@/scene/types';
 import { colors, MAX_COMPACT_FONT_SCALE, radii, tones } from '@/theme';
 
 interface Props {
   deckTitle: string;
-  width: number;
+  size: Size;
   onPress: () => void;
 }
 
 /** The button that a failed deck has instead of a thumbnail. */
-export function RetryTile({ deckTitle, width, onPress }: Props): ReactElement {
+export function RetryTile({ deckTitle, size, onPress }: Props): ReactElement {
   return (
     <SpringPressable
       aria-label={`Retry ${deckTitle}`}
       onPress={onPress}
-      style={[styles.tile, { width }]}>
+      style={[styles.tile, size]}>
       <RefreshCw size={18} color={colors.icon} />
       <AppText variant="strongBody" color="icon" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         Retry
@@ -30,7 +30,6 @@ export function RetryTile({ deckTitle, width, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
-    aspectRatio: SLIDE_WIDTH / SLIDE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

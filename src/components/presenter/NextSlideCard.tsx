@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.raisedSurface,
   },
-  labels: { flex: 1 },
+  labels: { flex: 1, alignItems: 'flex-start' },
 });

@@ -1,11 +1,16 @@
+import { colord } from 'colord';
+import { LinearGradient } from 'expo-linear-gradient';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DeckText } from '@/components/decks/DeckText';
 import { AppText } from '@/components/ui/AppText';
 import type { LanguageCode } from '@/deck/languages';
 import { colors, SCREEN_MARGIN } from '@/theme';
+
+const FADE_HEIGHT = 28;
+const FADE_COLORS = [colord(colors.background).alpha(0).toRgbString(), colors.background] as const;
 
 interface Props {
   notes: string | null;
@@ -13,7 +18,6 @@ interface Props {
 }
 
 export function SpeakerNotes({ notes, language }: Props): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
   const paragraphs = (notes ?? '').split('\n').filter((paragraph) => paragraph.trim() !== '');
 
   if (paragraphs.length === 0) {
@@ -28,26 +32,30 @@ export function SpeakerNotes({ notes, language }: Props): ReactElement {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      persistentScrollbar
-      indicatorStyle="white"
-      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
-      contentContainerStyle={styles.content}>
-      {paragraphs.map((paragraph, index) => (
-        <DeckText
-          key={index}
-          variant="largeBody"
-          align="start"
-          text={paragraph}
-          language={language}
-        />
-      ))}
-    </ScrollView>
+    <View style={styles.container}>
+      <ScrollView
+        persistentScrollbar
+        indicatorStyle="white"
+        contentContainerStyle={[styles.content, styles.notesContent]}>
+        {paragraphs.map((paragraph, index) => (
+          <DeckText key={index} variant="largeBody" text={paragraph} language={language} />
+        ))}
+      </ScrollView>
+      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
   emptyContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  notesContent: { paddingBottom: FADE_HEIGHT },
+  fade: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: FADE_HEIGHT,
+    pointerEvents: 'none',
+  },
 });

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { PixelRatio, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
+import type { Size } from '@/scene/types';
 
 const JPEG_QUALITY = 0.95;
 const JPEG_START_OF_SCAN_MARKER = '\xFF\xDA';
@@ -17,17 +17,16 @@ function isBlankJpeg(dataUri: string, pixelCount: number): boolean {
 }
 
 /**
- * Captures `slideView`, which is `width` points wide, and returns the URI of a temporary JPEG.
+ * Captures `slideView`, whose `size` is in points, and returns the URI of a temporary JPEG.
  * Returns null for a blank image, which iOS can report as a successful capture.
  */
-export async function captureThumbnail(slideView: View, width: number): Promise<string | null> {
+export async function captureThumbnail(slideView: View, size: Size): Promise<string | null> {
   const dataUri = await captureRef(slideView, {
     format: 'jpg',
     quality: JPEG_QUALITY,
     result: 'data-uri',
   });
-  const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(width);
-  if (isBlankJpeg(dataUri, (pixelWidth ** 2 * SLIDE_HEIGHT) / SLIDE_WIDTH)) return null;
+  if (isBlankJpeg(dataUri, size.width * size.height * PixelRatio.get() ** 2)) return null;
 
   const context = ImageManipulator.manipulate(dataUri);
   const image = await context.renderAsync();

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { SLIDE_HEIGHT, SLIDE_WIDTH, type Size } from '@/scene/types';
 import { MAX_FONT_SCALE, textVariants } from '@/theme';
 
 export const DECK_ROW_GAP = 12;
@@ -17,16 +18,18 @@ const THUMBNAIL_WIDTH_RATIO = 0.38;
 interface DeckRowMetrics {
   /** Includes the gap below the card. All rows are equally high, so the list measures none. */
   rowHeight: number;
-  thumbnailWidth: number;
+  /** In whole points: a capture of a fractional size has an unpainted edge. */
+  thumbnailSize: Size;
 }
 
 /** Large system text makes a row taller, and takes width from its thumbnail. */
 export function useDeckRowMetrics(): DeckRowMetrics {
   const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   const baseWidth = Math.min(useContentWidth() * THUMBNAIL_WIDTH_RATIO, MAX_THUMBNAIL_WIDTH);
+  const width = Math.round(baseWidth / Math.sqrt(fontScale));
 
   return {
     rowHeight: Math.ceil(TEXT_HEIGHT * fontScale) + VERTICAL_SPACING + DECK_ROW_GAP,
-    thumbnailWidth: Math.round(baseWidth / Math.sqrt(fontScale)),
+    thumbnailSize: { width, height: Math.floor((width * SLIDE_HEIGHT) / SLIDE_WIDTH) },
   };
 }

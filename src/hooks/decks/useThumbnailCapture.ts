@@ -4,6 +4,7 @@ import type { View } from 'react-native';
 
 import type { DeckRevision } from '@/database/deckRepository';
 import { useDeckListStore } from '@/hooks/useAppContainer';
+import type { Size } from '@/scene/types';
 import { runInBackground } from '@/store/backgroundTask';
 
 import { captureThumbnail } from './captureThumbnail';
@@ -14,7 +15,7 @@ const CAPTURE_DELAY_MS = 1000;
 /** Caches an image of the view with the returned ref, while `isEnabled` and the screen has focus. */
 export function useThumbnailCapture(
   revision: DeckRevision,
-  width: number,
+  { width, height }: Size,
   isEnabled: boolean
 ): RefObject<View | null> {
   const thumbnailCache = useDeckListStore((state) => state.thumbnailCache);
@@ -30,7 +31,7 @@ export function useThumbnailCapture(
         if (isCancelled || !viewRef.current) return null;
         // A view that leaves the screen during its capture is drawn in part or not at all.
         try {
-          const imageUri = await captureThumbnail(viewRef.current, width);
+          const imageUri = await captureThumbnail(viewRef.current, { width, height });
           if (isCancelled) return null;
           isCapturedRef.current = imageUri !== null;
           return imageUri;
@@ -48,7 +49,7 @@ export function useThumbnailCapture(
         isCancelled = true;
         clearTimeout(timeoutId);
       };
-    }, [isEnabled, revision, thumbnailCache, width])
+    }, [isEnabled, revision, thumbnailCache, width, height])
   );
 
   return viewRef;

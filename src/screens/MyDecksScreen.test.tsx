@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import {
   buildFailedDocument,
@@ -161,6 +161,21 @@ describe('menu', () => {
       expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
     }
   );
+
+  it.each([
+    ['Share as PDF', 'Pitch.pdf'],
+    ['Export as .pptx', 'Pitch.pptx'],
+  ])('shares a file for a Pro user on %j', async (label, fileName) => {
+    const { exportFiles } = await renderMyDecks([buildTitledDocument('Pitch')], {
+      billingState: 'pro',
+    });
+
+    await selectMenuItem('Pitch', label);
+
+    await waitFor(() =>
+      expect(exportFiles.shareFile).toHaveBeenCalledWith(expect.objectContaining({ fileName }))
+    );
+  });
 
   it('offers neither a copy nor an export of a failed deck', async () => {
     await renderMyDecks([buildFailedDocument('Volcanoes')]);

@@ -69,6 +69,8 @@ export const DeckRow = memo(function DeckRow({
       overshootFriction={8}
       renderRightActions={renderDeleteButton}
       onSwipeableOpenStartDrag={handleSwipeStart}
+      // A flick can open the row without a drag update.
+      onSwipeableWillOpen={handleSwipeStart}
       onSwipeableClose={handleClose}
       containerStyle={styles.row}
       childrenContainerStyle={{ height: rowHeight - DECK_ROW_GAP }}>

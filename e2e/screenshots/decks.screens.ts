@@ -52,9 +52,11 @@ for (const [name, fault] of Object.entries({ loading: 'hang', 'load-error': 'err
 test('My Decks: list and search', async ({ app, page }) => {
   await openMyDecks(app, buildLibrary());
   await captureScreen(page, 'decks-list');
+  await expect
+    .poll(async () => (await listThumbnailFiles(page)).length, { timeout: 60_000 })
+    .toBeGreaterThan(3);
   await swipeHorizontally(getDeckRow(page, 'Seed round pitch'), -120);
   await captureScreen(page, 'decks-swiped');
-  await expect.poll(async () => (await listThumbnailFiles(page)).length).toBeGreaterThan(3);
   await app.launchApp();
   await app.openTab('My Decks');
   await captureScreen(page, 'decks-cached-thumbnails');

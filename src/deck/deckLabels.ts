@@ -22,8 +22,3 @@ export function formatLastEdited(updatedAt: string, now: Date): string {
   const isRecent = Math.abs(currentTime.diff(editTime, 'month')) < YEARLESS_MONTH_COUNT;
   return editTime.format(isRecent ? 'D MMM' : 'D MMM YYYY');
 }
-
-/** Quotes `text` in a bidirectional isolate, so that it cannot reorder the sentence around it. */
-export function quoteText(text: string): string {
-  return `“\u2068${text}\u2069”`;
-}

@@ -18,7 +18,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { TextButton } from '@/components/ui/TextButton';
 import { TitleBar } from '@/components/ui/TitleBar';
-import { formatCount, quoteText } from '@/deck/deckLabels';
+import { formatCount } from '@/deck/deckLabels';
 import { useMyDecks } from '@/hooks/decks/useMyDecks';
 import { SCREEN_MARGIN } from '@/theme';
 
@@ -46,7 +46,7 @@ export function MyDecksScreen(): ReactElement {
           icon={SearchX}
           tone="info"
           title="No decks found"
-          message={`No title contains ${quoteText(result.query.trim())}.`}>
+          message="No title matches your search.">
           <TextButton label="Show all decks" onPress={() => myDecks.changeQuery('')} />
         </StatusMessage>
       );

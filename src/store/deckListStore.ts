@@ -11,9 +11,7 @@ import { createThumbnailCache, type ThumbnailCache } from './thumbnailCache';
 
 const INITIAL_ROW_LIMIT = 20;
 
-export interface DeckListResult {
-  /** The query that `decks` match, which lags behind the typed one during a search. */
-  query: string;
+interface DeckListResult {
   decks: DeckSummary[];
   /** The number of stored decks, whatever the query. */
   totalCount: number;
@@ -82,7 +80,7 @@ export function createDeckListStore(
         set({
           // The empty state has no search field, and a retained query would hide the next deck.
           query: totalCount === 0 ? '' : query,
-          result: { query, decks, totalCount },
+          result: { decks, totalCount },
           hasLoadFailed: false,
         });
       } catch {

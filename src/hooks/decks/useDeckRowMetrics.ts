@@ -9,7 +9,7 @@ export const DECK_ROW_GAP = 12;
 export const DECK_ROW_LINE_COUNT = 2;
 
 /** The card's borders and padding, and the gap between title and caption. */
-const VERTICAL_SPACING = 23;
+const VERTICAL_SPACING = 22;
 const TEXT_HEIGHT =
   DECK_ROW_LINE_COUNT * (textVariants.strongBody.lineHeight + textVariants.caption.lineHeight);
 const MAX_THUMBNAIL_WIDTH = 136;

@@ -46,7 +46,8 @@ const MIGRATIONS = [
     lastOpenedAt TEXT NOT NULL,
     defaultStyle TEXT NOT NULL,
     defaultLanguage TEXT NOT NULL,
-    scheduledReminderId TEXT
+    scheduledReminderId TEXT,
+    pendingPhotoSlideId TEXT
   );
 
   CREATE TABLE entitlement (

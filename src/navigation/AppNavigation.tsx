@@ -1,8 +1,14 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ToastHost } from '@/components/ui/ToastHost';
+import { useResumePhotoPick } from '@/hooks/editor/useResumePhotoPick';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { colors } from '@/theme';
 
@@ -19,10 +25,17 @@ interface Props {
 
 /** The navigator, with the sheets and toasts that are drawn above every screen. */
 export function AppNavigation({ onReady }: Props): ReactElement {
+  const navigationRef = useNavigationContainerRef();
+  const resumePhotoPick = useResumePhotoPick(navigationRef);
   useAppLifecycle();
 
+  function handleReady(): void {
+    resumePhotoPick();
+    onReady();
+  }
+
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} onReady={onReady}>
+    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} onReady={handleReady}>
       <BottomSheetModalProvider>
         <RootNavigator />
       </BottomSheetModalProvider>

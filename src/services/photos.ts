@@ -1,13 +1,97 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
+import {
+  MAX_PHOTO_WIDTH,
+  PHOTO_ASPECT_RATIO,
+  type CropRectangle,
+  type ImageSize,
+} from '@/deck/photoCrop';
+
+/** The largest bitmap edge that every supported GPU can draw. */
+const MAX_SOURCE_EDGE = 4096;
+const SOURCE_QUALITY = 0.95;
+const PHOTO_QUALITY = 0.85;
+
+export type PhotoSource = 'gallery' | 'camera';
+
+type PickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
+
+/** A temporary JPEG without an EXIF orientation. */
+export interface UprightImage extends ImageSize {
+  uri: string;
+}
 
 export interface PhotoService {
-  /** Returns the URI of a temporary copy of the image, or null if the presenter cancels. */
-  pickFromGallery(): Promise<string | null>;
+  pickImage(source: PhotoSource): Promise<PickResult>;
+  /** Returns, once, the URI that was picked while Android had destroyed the app's activity. */
+  getInterruptedPick(): Promise<string | null>;
+  /** Rejects if the file at `uri` is not a readable image. */
+  decodeImage(uri: string): Promise<UprightImage>;
+  /** Returns the URI of a temporary JPEG that is at most `MAX_PHOTO_WIDTH` pixels wide. */
+  cropImage(uri: string, rectangle: CropRectangle): Promise<string>;
+}
+
+/** Native bitmaps take tens of megabytes, so they are released without waiting for the GC. */
+async function renderImage<Result>(
+  context: ImageManipulatorContext,
+  readImage: (image: ImageRef) => Promise<Result>
+): Promise<Result> {
+  try {
+    const image = await context.renderAsync();
+    return await readImage(image).finally(() => image.release());
+  } finally {
+    context.release();
+  }
+}
+
+function saveJpeg(image: ImageRef, quality: number): Promise<UprightImage> {
+  return image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
 }
 
 export const devicePhotos: PhotoService = {
-  async pickFromGallery() {
-    const result = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-    return result.canceled ? null : result.assets[0].uri;
+  async pickImage(source) {
+    // The system's gallery picker needs no permission.
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+      return { status: 'denied' };
+    }
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const { canceled, assets } = await launchPicker({ mediaTypes: ['images'] });
+    return canceled ? { status: 'cancelled' } : { status: 'picked', uri: assets[0].uri };
+  },
+
+  async getInterruptedPick() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result && !result.canceled ? result.assets[0].uri : null;
+  },
+
+  decodeImage: (uri) =>
+    renderImage(ImageManipulator.manipulate(uri), (image) => {
+      const { width, height } = image;
+      if (Math.max(width, height) <= MAX_SOURCE_EDGE) return saveJpeg(image, SOURCE_QUALITY);
+
+      const size = width > height ? { width: MAX_SOURCE_EDGE } : { height: MAX_SOURCE_EDGE };
+      return renderImage(ImageManipulator.manipulate(image).resize(size), (resizedImage) =>
+        saveJpeg(resizedImage, SOURCE_QUALITY)
+      );
+    }),
+
+  async cropImage(uri, rectangle) {
+    const context = ImageManipulator.manipulate(uri).crop(rectangle);
+    if (rectangle.width > MAX_PHOTO_WIDTH) {
+      context.resize({ width: MAX_PHOTO_WIDTH, height: MAX_PHOTO_WIDTH / PHOTO_ASPECT_RATIO });
+    }
+    const photo = await renderImage(context, (image) => saveJpeg(image, PHOTO_QUALITY));
+    return photo.uri;
   },
 };

@@ -8,6 +8,7 @@ import type { AppServices } from '@/services/appServices';
 import { runInBackground } from './backgroundTask';
 import { createConnectivityStore, type ConnectivityStore } from './connectivityStore';
 import { createDeckListStore, type DeckListStore } from './deckListStore';
+import { PhotoPickRecovery } from './editor/photoPickRecovery';
 import { loadEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createGenerationStore, type GenerationStore } from './generationStore';
 import { createPaywallStore, type PaywallStore } from './paywallStore';
@@ -21,6 +22,7 @@ import { loadUsageStore, type UsageStore } from './usageStore';
 export interface AppContainer {
   services: AppServices;
   deckRepository: DeckRepository;
+  photoPickRecovery: PhotoPickRecovery;
   connectivityStore: ConnectivityStore;
   deckListStore: DeckListStore;
   entitlementStore: EntitlementStore;
@@ -58,6 +60,7 @@ export async function loadAppContainer(services: AppServices): Promise<AppContai
 
   return {
     ...dependencies,
+    photoPickRecovery: new PhotoPickRecovery(database, services.photos),
     deckListStore: createDeckListStore(deckRepository, services),
     generationStore: createGenerationStore(dependencies),
     paywallStore: createPaywallStore(),

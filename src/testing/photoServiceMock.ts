@@ -1,3 +1,10 @@
 export function createPhotoServiceMock() {
-  return { pickFromGallery: jest.fn().mockResolvedValue('file:///picked.jpg') };
+  return {
+    pickImage: jest.fn().mockResolvedValue({ status: 'picked', uri: 'file:///picked.heic' }),
+    getInterruptedPick: jest.fn().mockResolvedValue(null),
+    decodeImage: jest
+      .fn()
+      .mockResolvedValue({ uri: 'file:///upright.jpg', width: 3000, height: 4000 }),
+    cropImage: jest.fn().mockResolvedValue('file:///cropped.jpg'),
+  };
 }

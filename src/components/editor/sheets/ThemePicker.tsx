@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { AccentPicker } from '@/components/pickers/AccentPicker';
+import { StylePicker } from '@/components/pickers/StylePicker';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { fillEmptyFields } from '@/deck/fieldPrompts';
+import { useDocumentStore } from '@/hooks/editor/useEditorStores';
+import { useIsShortScreen } from '@/hooks/editor/useIsShortScreen';
+import { getCurrentSlide } from '@/store/editor/documentStore';
+
+export function ThemePicker(): ReactElement {
+  const slide = useDocumentStore(getCurrentSlide);
+  const deck = useDocumentStore((state) => state.document.deck);
+  const setDeckField = useDocumentStore((state) => state.setDeckField);
+  const columnCount = useIsShortScreen() ? 4 : 2;
+
+  return (
+    <>
+      <StylePicker
+        slide={fillEmptyFields(slide)}
+        appearance={deck}
+        columnCount={columnCount}
+        onSelect={(style) => setDeckField('style', style)}
+      />
+      <SectionLabel label="Accent" />
+      <AccentPicker
+        accentHex={deck.accentHex}
+        onSelect={(accentHex) => setDeckField('accentHex', accentHex)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,182 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { GenerationError } from '@/api/generationError';
+import { buildSlide } from '@/testing/builders';
+import { changeText, pressButton, pressControl } from '@/testing/renderApp';
+import {
+  ignoreInteractionManagerWarning,
+  openDeck,
+  pressButtonTwice,
+  renderEditor,
+} from '@/testing/renderEditor';
+
+jest.useFakeTimers();
+
+beforeAll(ignoreInteractionManagerWarning);
+
+function buildSlides(...headings) {
+  return headings.map((heading) => buildSlide({ heading }));
+}
+
+async function loadHeadings(loadStored) {
+  const { slides } = await loadStored();
+  return slides.map((slide) => slide.heading);
+}
+
+it('offers Retry when the deck cannot be read', async () => {
+  const { deck, services } = await renderEditor();
+  await pressButton('Back');
+  jest
+    .spyOn(await services.openDatabase(), 'getAllAsync')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+  await openDeck(deck);
+  await screen.findByText("This deck couldn't be opened");
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Slide 1 of 1')).toBeOnTheScreen();
+});
+
+it('inserts one slide after the current one for a double tap on a template', async () => {
+  const { loadStored } = await renderEditor({ slides: buildSlides('A', 'B') });
+  await pressButton('Add slide');
+
+  await pressButtonTwice('Quote');
+
+  const { slides } = await loadStored();
+  expect(slides.map((slide) => slide.layout)).toEqual(['bullets', 'quote', 'bullets']);
+  expect(screen.getByText('Slide 2 of 3')).toBeOnTheScreen();
+});
+
+it('duplicates the current slide once for a double tap', async () => {
+  const { loadStored } = await renderEditor({ slides: buildSlides('A', 'B') });
+
+  await pressButtonTwice('Duplicate');
+
+  expect(await loadHeadings(loadStored)).toEqual(['A', 'A', 'B']);
+});
+
+it.each(['Add slide', 'Duplicate'])('explains the limit for %s at 200 slides', async (tool) => {
+  await renderEditor({ slides: buildSlides(...Array(200).fill('A')) });
+
+  await pressButton(tool);
+
+  expect(screen.getByText('A deck holds up to 200 slides.')).toBeOnTheScreen();
+});
+
+it('deletes the last slide after confirmation', async () => {
+  const { loadStored } = await renderEditor({ slides: buildSlides('A', 'B') });
+  await pressControl('radio', 'Slide 2');
+
+  await pressButton('Delete');
+  await pressButton('Delete slide');
+
+  expect(await loadHeadings(loadStored)).toEqual(['A']);
+  expect(screen.getByText('Slide 1 of 1')).toBeOnTheScreen();
+});
+
+it('disables Delete on the only slide', async () => {
+  await renderEditor();
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+});
+
+it.each([
+  ['To start', 'CABDE'],
+  ['Move earlier', 'ACBDE'],
+  ['Move later', 'ABDCE'],
+  ['To end', 'ABDEC'],
+])('reorders with "%s"', async (label, expectedOrder) => {
+  const { loadStored } = await renderEditor({ slides: buildSlides(...'ABCDE') });
+  await pressControl('radio', 'Slide 3');
+  await pressButton('Reorder');
+
+  await pressButton(label);
+
+  expect(await loadHeadings(loadStored)).toEqual([...expectedOrder]);
+});
+
+it('stores a style and an accent while the Theme sheet is open', async () => {
+  const { loadStored } = await renderEditor();
+  await pressButton('Theme');
+
+  await pressControl('radio', 'Bold');
+  await pressControl('radio', 'Orange');
+
+  expect((await loadStored()).deck).toMatchObject({ style: 'bold', accentHex: '#F97316' });
+});
+
+it.each([
+  ['header', /^Rename /],
+  ["slide's footer", 'Edit deck title'],
+])('renames the deck from the %s', async (_, buttonName) => {
+  const { loadStored } = await renderEditor();
+  await pressButton(buttonName);
+
+  await changeText('Deck title', 'Shade for all');
+  await pressButton('Save');
+
+  expect((await loadStored()).deck.title).toBe('Shade for all');
+});
+
+it('shows the slide last presented, also when it is the same as the time before', async () => {
+  await renderEditor({ slides: buildSlides('A', 'B') });
+
+  for (let presentationCount = 0; presentationCount < 2; presentationCount += 1) {
+    await pressControl('radio', 'Slide 1');
+    await pressButton('Present');
+    await pressButton('Next');
+    await pressButton('End presentation');
+  }
+
+  expect(await screen.findByRole('radio', { name: 'Slide 2' })).toBeChecked();
+});
+
+describe('Regenerate', () => {
+  async function regenerateDeck() {
+    await pressButton('Regenerate');
+    await pressButton('Replace');
+  }
+
+  it('replaces the slides and counts the generation', async () => {
+    const { deck, loadStored } = await renderEditor();
+
+    await regenerateDeck();
+
+    expect(await screen.findByText('Slide 1 of 6')).toBeOnTheScreen();
+    expect((await loadStored()).deck).toMatchObject({ title: deck.title, generationCount: 2 });
+  });
+
+  it('can be undone', async () => {
+    const { loadStored } = await renderEditor({ slides: buildSlides('A', 'B') });
+    await regenerateDeck();
+
+    await pressButton('Undo');
+
+    expect(await loadHeadings(loadStored)).toEqual(['A', 'B']);
+  });
+
+  it.each([
+    ['fails', () => Promise.reject(new GenerationError('network', 'Connection lost')), 'Back'],
+    ['is cancelled', () => new Promise(() => {}), 'Cancel'],
+  ])('leaves the deck untouched when it %s', async (_, generateSlides, exitLabel) => {
+    const slides = buildSlides('A', 'B');
+    const { deck, services, loadStored } = await renderEditor({ slides });
+    services.generation.generateSlides.mockImplementation(generateSlides);
+
+    await regenerateDeck();
+    await pressButton(exitLabel);
+
+    expect(await screen.findByText('Slide 1 of 2')).toBeOnTheScreen();
+    expect(await loadStored()).toEqual({ deck, slides });
+  });
+
+  it('opens the Paywall without a request when the free quota is used up', async () => {
+    const { services } = await renderEditor({ generationsUsed: 2 });
+
+    await regenerateDeck();
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled());
+    expect(services.generation.generateSlides).not.toHaveBeenCalled();
+  });
+});

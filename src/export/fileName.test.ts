@@ -9,6 +9,7 @@ it.each([
   ['../..\\plans', 'plans.pptx'],
   [' Two\r\nlines\u0000... ', 'Two lines.pptx'],
   ['report\u202Eexe', 'reportexe.pptx'],
+  ['[Draft] Q3^ plan', '(Draft) Q3 plan.pptx'],
   ['CON', 'CON_.pptx'],
   ['🌳', '🌳.pptx'],
   ['', 'Presentation.pptx'],

@@ -8,8 +8,9 @@ const DEFAULT_BASE_NAME = 'Presentation';
 const MAX_FILE_NAME_BYTES = 240;
 
 const SEPARATOR_PATTERN = /[/\\:|]/g;
-// Windows forbids the punctuation. Direction controls can disguise a file's extension.
-const FORBIDDEN_CHARACTER_PATTERN = /[*?"<>\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+// Windows forbids the punctuation, except for the caret, which java.net.URI rejects on Android
+// like square brackets. Direction controls can disguise a file's extension.
+const FORBIDDEN_CHARACTER_PATTERN = /[*?"<>^\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const OUTER_PUNCTUATION_PATTERN = /^[\s.-]+|[\s.-]+$/g;
 const MEANINGFUL_CHARACTER_PATTERN = /[\p{L}\p{N}\p{Extended_Pictographic}]/u;
 const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
@@ -20,6 +21,8 @@ export function buildExportFileName(title: string, extension: 'pptx' | 'pdf'): s
   const cleanTitle = normalizeLine(title.replace(FORBIDDEN_CHARACTER_PATTERN, ''))
     .replace(/ ?: /g, ' - ')
     .replace(SEPARATOR_PATTERN, '-')
+    .replaceAll('[', '(')
+    .replaceAll(']', ')')
     .replace(OUTER_PUNCTUATION_PATTERN, '')
     .replace(WINDOWS_DEVICE_NAME_PATTERN, '$1_');
   const baseName = truncateToByteLength(cleanTitle, MAX_FILE_NAME_BYTES - suffix.length).replace(

@@ -1,17 +1,12 @@
-import { execFileSync } from 'node:child_process';
-import path from 'node:path';
-
 import { buildOrdinarySlides } from '@/scene/testing/sampleSlides';
 
 import { createJpeg } from '../testing/createJpeg';
 import { exportPackage } from '../testing/exportPackage';
-
-const READER_PATH = path.join(__dirname, '../testing/read_pptx.py');
+import { readPptx } from '../testing/readPptx';
 
 async function readBackWithPythonPptx(options) {
   const { bytes } = await exportPackage(options);
-  const args = ['-C', 'server', 'run', 'python', READER_PATH];
-  return JSON.parse(execFileSync('poetry', args, { input: bytes, encoding: 'utf8' }));
+  return readPptx(bytes);
 }
 
 describe('a deck read back with python-pptx', () => {

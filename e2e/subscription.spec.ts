@@ -6,7 +6,6 @@ test('acceptance 4: a third generation opens the Paywall and sends no request', 
   generateRequests,
 }) => {
   await spendFreeGenerations(app);
-  await app.getButton('Back').click();
 
   await app.startGeneration();
 
@@ -27,7 +26,6 @@ test('the server accepts the third generation after subscribing', async ({
   generateRequests,
 }) => {
   await spendFreeGenerations(app);
-  await app.getButton('Back').click();
   await app.startGeneration();
 
   await app.getButton('Subscribe').dblclick();

@@ -9,15 +9,17 @@ import {
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-test('Paywall headlines', async ({ app, page }) => {
+test('Paywall from the editor', async ({ app, page }) => {
+  await app.generateDeck({ length: 'Short' });
+  await app.getButton('Export').click();
+  await captureScreen(page, 'paywall-export');
+});
+
+test('Paywall from Home', async ({ app, page }) => {
   await app.getRadio(/^Long/).click();
   await captureScreen(page, 'paywall-long');
   await app.getButton('Close').click();
   await spendFreeGenerations(app);
-  await app.getButton('Export').click();
-  await captureScreen(page, 'paywall-export');
-  await app.getButton('Close').click();
-  await app.getButton('Back').click();
   await app.startGeneration();
   await captureScreen(page, 'paywall-generate');
   await app.getButton('Close').click();

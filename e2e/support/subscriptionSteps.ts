@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 
-/** Generates the 2 free decks of the day, and stays in the editor of the second. */
+/** Generates the 2 free decks of the day, and returns to Home. */
 export async function spendFreeGenerations(app) {
-  await app.generateDeck({ length: 'Short' });
-  await app.getButton('Back').click();
-  await app.generateDeck({ length: 'Short' });
+  for (const topic of ['Seed round pitch', 'Urban trees']) {
+    await app.generateDeck({ topic, length: 'Short' });
+    await app.getButton('Back').click();
+  }
 }
 
 export async function openPaywallFromAccount(app) {

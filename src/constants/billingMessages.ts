@@ -1,9 +1,9 @@
 /** The text for each outcome of a purchase or a restore that needs one. */
 export const BILLING_MESSAGES = {
   unavailable: 'Store unavailable, try later.',
-  pending: 'Your purchase is waiting for approval. Pro starts as soon as the store confirms it.',
-  refused: 'The store declined the purchase. Check your payment method and try again.',
-  unconfirmed: "The store hasn't confirmed your purchase yet. Tap Restore in a moment.",
-  nothingToRestore: 'Nothing to restore. This store account has no active Pro subscription.',
+  pending: 'Purchase pending. Pro starts once approved.',
+  refused: 'Purchase refused. Check your store account.',
+  unconfirmed: 'Not confirmed yet. Tap Restore in a moment.',
+  nothingToRestore: 'Nothing to restore on this store account.',
   restored: 'Deckbeam Pro is restored.',
 };

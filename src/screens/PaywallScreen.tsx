@@ -1,7 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { BenefitList } from '@/components/subscription/BenefitList';
@@ -16,11 +16,13 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { usePaywall } from '@/hooks/subscription/usePaywall';
 import type { RootScreenProps } from '@/navigation/routes';
-import { SCREEN_MARGIN } from '@/theme';
+import { MAX_COMPACT_FONT_SCALE, SCREEN_MARGIN } from '@/theme';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const { product, isPro, activeRequest, outcome, reloadProduct, purchasePro, restorePurchases } =
     usePaywall();
+  // In large text, the benefits would push the price out of view while Subscribe stays visible.
+  const isPriceFirst = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
 
   return (
     <Screen>
@@ -38,8 +40,9 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         <>
           <ScrollView contentContainerStyle={styles.content}>
             <PaywallHeadline trigger={route.params.trigger} />
-            <BenefitList />
+            {!isPriceFirst && <BenefitList />}
             <PlanOffer product={product} onReload={reloadProduct} />
+            {isPriceFirst && <BenefitList />}
           </ScrollView>
           <ActionBar>
             {outcome && <BillingNotice outcome={outcome} />}
@@ -67,5 +70,5 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 14, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  content: { gap: 14, paddingHorizontal: SCREEN_MARGIN, paddingTop: 2, paddingBottom: 12 },
 });

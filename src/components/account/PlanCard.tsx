@@ -16,7 +16,7 @@ import { UsageMeter } from './UsageMeter';
 const TERM_LABELS: Record<SubscriptionTerm['type'], string> = {
   renews: 'Renews',
   ends: 'Ends',
-  unverified: 'Renewal not confirmed. Active until',
+  unverified: 'Renewal not confirmed.\nActive until',
 };
 
 interface Props {

@@ -25,12 +25,14 @@ interface Props {
 
 export function PaywallHeadline({ trigger }: Props): ReactElement {
   const contentWidth = useContentWidth();
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
 
   return (
-    <View style={styles.container}>
-      {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
-        <SlideFan heading="Ready for the big screen" width={contentWidth} />
+    <View>
+      {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT * fontScale && (
+        <View style={styles.illustration}>
+          <SlideFan heading="Ready for the big screen" width={contentWidth} />
+        </View>
       )}
       <AppText role="heading" variant="headline" align="center">
         {HEADLINES[trigger]}
@@ -40,5 +42,5 @@ export function PaywallHeadline({ trigger }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 18 },
+  illustration: { marginTop: 8, marginBottom: 18 },
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@/testing/renderApp';
+import { openTab, renderApp } from '@/testing/renderApp';
 import { advanceTime, launchApp, mockAppState, submitTopic } from '@/testing/subscriptionSteps';
 import { createTestServices } from '@/testing/testServices';
 
@@ -40,6 +40,16 @@ describe('entitlement', () => {
     await returnToForegroundAt('2027-01-08T13:00');
 
     expect(billing.getEntitlement).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows the end of the grace period while a renewal cannot be verified', async () => {
+    const { billing } = await launchApp({ billingState: 'pro' });
+    await openTab('Account');
+    jest.spyOn(billing, 'getEntitlement').mockRejectedValue(new Error('store is unreachable'));
+
+    await returnToForegroundAt('2027-02-10T12:00');
+
+    expect(screen.getByText(/Active until 15 February 2027$/)).toBeOnTheScreen();
   });
 });
 

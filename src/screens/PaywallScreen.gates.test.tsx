@@ -23,6 +23,16 @@ const GATES = [
     getActionMock: (services) => services.generation.generateSlides,
   },
   {
+    name: 'a regeneration after 2 generations',
+    headline: 'Regenerate this deck today',
+    async startAction() {
+      await openStoredDeck();
+      await pressButton('Regenerate');
+      await pressButton('Replace');
+    },
+    getActionMock: (services) => services.generation.generateSlides,
+  },
+  {
     name: 'Export',
     headline: 'Take this deck to PowerPoint',
     async startAction() {

@@ -133,3 +133,16 @@ test('a purged thumbnail is drawn and captured again', async ({ app, page }) => 
   await expect(page.getByTestId('live-thumbnail')).toHaveText('Seed round pitch');
   await expect.poll(() => listThumbnailFiles(page)).toHaveLength(1);
 });
+
+test('an edit of the first slide replaces its cached thumbnail', async ({ app, page }) => {
+  await cacheThumbnail(app);
+  await restartOnMyDecks(app);
+
+  await getDeckRows(page).click();
+  await app.getButton('Edit heading: Seed round pitch').click();
+  await page.getByRole('textbox', { name: 'Heading', exact: true }).fill('Series A');
+  await app.getButton('Done').click();
+  await app.getButton('Back').click();
+
+  await expect(page.getByTestId('live-thumbnail')).toHaveText('Series A');
+});

@@ -1,5 +1,4 @@
 import { createGenerationClient } from '@/api/generationClient';
-import { initializeDatabase } from '@/database/database';
 import { DeckRepository } from '@/database/deckRepository';
 import type { DeckDocument } from '@/deck/types';
 import type { AppServices } from '@/services/appServices';
@@ -56,7 +55,14 @@ export async function loadDevEnvironment(): Promise<DevEnvironment> {
   }
 
   async function insertDocuments(documents: DeckDocument[]): Promise<void> {
-    const repository = new DeckRepository(await initializeDatabase(await services.openDatabase()));
+    const connection = await services.openDatabase();
+    const repository = new DeckRepository({
+      queryRows: (sql, ...parameters) => connection.getAllAsync(sql, parameters),
+      // The running app shares this connection, and SQLite rejects a nested transaction.
+      async runTransaction(...statements) {
+        for (const { sql, parameters } of statements) await connection.runAsync(sql, parameters);
+      },
+    });
     for (const document of documents) await repository.saveDocument(document);
   }
 

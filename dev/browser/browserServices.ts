@@ -5,6 +5,7 @@ import { Asset } from 'expo-asset';
 
 import { FakeReminders } from '../FakeReminders';
 import { encodeBase64, fetchBlob } from './blobs';
+import { createBrowserBackButton } from './browserBackButton';
 import { browserExportFiles } from './browserExportFiles';
 import { loadBrowserFileStorage } from './browserFileStorage';
 
@@ -18,6 +19,7 @@ export async function loadBrowserServices(): Promise<Partial<AppServices>> {
       ...deviceLinks,
       openAppSettings: async () => window.alert('On a phone, this opens the system settings.'),
     },
+    backButton: createBrowserBackButton(),
     display: { lockOrientation: async () => undefined, setKeepAwake: async () => undefined },
     photoFiles: await loadBrowserFileStorage('photos'),
     thumbnailFiles: await loadBrowserFileStorage('thumbnails'),

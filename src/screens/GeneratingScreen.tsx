@@ -18,7 +18,7 @@ export function GeneratingScreen({ navigation }: RootScreenProps<'Generating'>):
       <TitleBar prefix="Writing your" emphasis="slides" />
       {job && failure && (
         <>
-          <GenerationFailureMessage failure={failure} job={job} />
+          <GenerationFailureMessage failure={failure} isRegeneration={job.isRegeneration} />
           <ActionBar>
             <Button label="Retry" icon={RefreshCw} onPress={retryJob} />
             <Button variant="secondary" label="Back" onPress={navigation.goBack} />

@@ -2,6 +2,7 @@ import type { GenerationClient } from '@/api/generationClient';
 import type { SqlConnection } from '@/database/connection';
 import type { DeviceLocale } from '@/deck/languageMatching';
 
+import type { BackButtonService } from './backButton';
 import type { BillingService } from './billing/billingService';
 import type { DisplayService } from './display';
 import type { ExportFileService } from './exportFiles';
@@ -23,6 +24,7 @@ export interface AppServices {
   billing: BillingService;
   reminders: ReminderService;
   links: LinkService;
+  backButton: BackButtonService;
   display: DisplayService;
   photos: PhotoService;
   photoFiles: FileStorage;

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { createGenerationClient } from '@/api/generationClient';
 
 import type { AppServices } from './appServices';
+import { deviceBackButton } from './backButton';
 import { createStoreBilling } from './billing/storeBilling';
 import { deviceDisplay } from './display';
 import { createExportFileService } from './exportFiles';
@@ -30,6 +31,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     billing: createStoreBilling(),
     reminders: deviceReminders,
     links: deviceLinks,
+    backButton: deviceBackButton,
     display: deviceDisplay,
     photos: devicePhotos,
     photoFiles: createFileStorage('document', 'photos'),

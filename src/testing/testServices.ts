@@ -5,6 +5,7 @@ import { DeckRepository } from '@/database/deckRepository';
 import { UsageRepository } from '@/database/usageRepository';
 import { SLIDE_COUNTS } from '@/deck/limits';
 import { formatLocalDate } from '@/deck/quota';
+import { deviceBackButton } from '@/services/backButton';
 
 import { buildGeneratedSlides } from './builders';
 import { createMemoryFileStorage } from './memoryFileStorage';
@@ -54,6 +55,7 @@ export async function createTestServices({
     billing: new FakeBilling('test-subscription', billingState),
     reminders: new FakeReminders(),
     links: { openUrl: jest.fn(async () => {}), openAppSettings: jest.fn(async () => {}) },
+    backButton: deviceBackButton,
     display: { lockOrientation: jest.fn(async () => {}), setKeepAwake: jest.fn(async () => {}) },
     photos: createPhotoServiceMock(),
     photoFiles: createMemoryFileStorage(),

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 
 import { CharacterCounter } from '@/components/ui/CharacterCounter';
 import { Dialog } from '@/components/ui/Dialog';
@@ -27,6 +27,7 @@ export function RenameDeckDialog({
   onRename,
   onCancel,
 }: Props): ReactElement {
+  const fieldRef = useRef<ComponentRef<typeof TextField>>(null);
   const [text, setText] = useState(title);
   const result = deckTitleSchema.safeParse(text);
   const isTruncated = result.success && result.data !== normalizeLine(text);
@@ -42,10 +43,11 @@ export function RenameDeckDialog({
       title="Rename deck"
       confirmLabel="Save"
       isConfirmDisabled={!result.success}
+      onShow={() => fieldRef.current?.focus()}
       onConfirm={submitTitle}
       onCancel={onCancel}>
       <TextField
-        autoFocus
+        ref={fieldRef}
         selectTextOnFocus
         label="Deck title"
         placeholder="Deck title"

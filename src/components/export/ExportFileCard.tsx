@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { formatCount } from '@/deck/deckLabels';
 import type { DeckDocument } from '@/deck/types';
 import { buildExportFileName } from '@/export/fileName';
 import type { ExportFormat } from '@/services/exportFiles';
@@ -17,7 +18,7 @@ interface Props {
 
 export function ExportFileCard({ deckDocument: { deck, slides }, format }: Props): ReactElement {
   const hasNotes = format === 'pptx' && slides.some((slide) => slide.speakerNotes);
-  const slideCountLabel = slides.length === 1 ? '1 slide' : `${slides.length} slides`;
+  const slideCountLabel = formatCount(slides.length, 'slide');
 
   return (
     <Card style={styles.card}>

@@ -14,7 +14,6 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { DAILY_LIMIT_MESSAGE } from '@/constants/messages';
-import type { GenerationJob } from '@/store/generationJobs';
 import type { GenerationFailure } from '@/store/generationStore';
 
 const FAILURE_TEXTS: Record<
@@ -80,19 +79,19 @@ const FAILURE_TEXTS: Record<
 
 interface Props {
   failure: GenerationFailure;
-  job: GenerationJob;
+  isRegeneration: boolean;
 }
 
-export function GenerationFailureMessage({ failure, job }: Props): ReactElement {
+export function GenerationFailureMessage({ failure, isRegeneration }: Props): ReactElement {
   return (
     <StatusMessage
       tone={failure === 'dailyLimit' ? 'warning' : 'danger'}
       {...FAILURE_TEXTS[failure]}>
       {failure !== 'storage' && (
         <AppText variant="caption" color="secondaryText" align="center">
-          {job.isRegeneration
+          {isRegeneration
             ? 'Your current slides are unchanged.'
-            : `“${job.deck.title}” is saved in My Decks.`}
+            : 'Your topic is saved in My Decks.'}
         </AppText>
       )}
     </StatusMessage>

@@ -24,6 +24,8 @@ interface Props {
   onConfirm: () => void;
   /** Called for the cancel button and for Android's Back. */
   onCancel: () => void;
+  /** Called once the dialog's window exists. Android opens no keyboard for an earlier focus. */
+  onShow?: () => void;
   /** Fields between the message and the buttons. */
   children?: ReactNode;
 }
@@ -39,6 +41,7 @@ export function Dialog({
   isConfirmDisabled = false,
   onConfirm,
   onCancel,
+  onShow,
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -50,6 +53,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onCancel}>
       <BlurView intensity={24} tint="dark" style={StyleSheet.absoluteFill} />
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}

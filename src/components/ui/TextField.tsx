@@ -1,5 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, textVariants } from '@/theme';
@@ -8,6 +15,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 
 interface Props extends Omit<TextInputProps, 'style' | 'multiline' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<Pick<TextInput, 'focus'>>;
   /** Read by screen readers. */
   label: string;
   value: string;
@@ -19,6 +27,7 @@ interface Props extends Omit<TextInputProps, 'style' | 'multiline' | 'onFocus' |
 }
 
 export function TextField({
+  ref,
   label,
   value,
   icon: Icon,
@@ -30,6 +39,9 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = maxLineCount > 1;
 
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
+
   return (
     <Card isHighlighted={isFocused} style={styles.field}>
       {Icon && (
@@ -37,11 +49,7 @@ export function TextField({
           <Icon size={20} color={colors.secondaryText} />
         </View>
       )}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => inputRef.current?.focus()}
-        style={styles.inputArea}>
+      <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.inputArea}>
         {/* This invisible copy sets the height, in whole lines at any system font scale. */}
         <AppText aria-hidden variant="input" numberOfLines={maxLineCount} style={styles.sizer}>
           {isMultiline && value ? `${value}\u00A0` : '\u00A0'}

@@ -19,7 +19,7 @@ async function insertDeck(overrides = {}, slides = [buildSlide()]) {
 }
 
 async function searchTitles(query) {
-  const decks = await repository.listDecks(query, 10, 0);
+  const decks = await repository.listDecks(query, 10);
   return decks.map((deck) => deck.title);
 }
 

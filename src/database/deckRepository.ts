@@ -38,13 +38,12 @@ export class DeckRepository {
   }
 
   /** Returns up to `limit` decks whose title contains `query`, last edited first. */
-  listDecks(query: string, limit: number, offset: number): Promise<DeckSummary[]> {
+  listDecks(query: string, limit: number): Promise<DeckSummary[]> {
     return this.database.queryRows<DeckSummary>(
       `SELECT ${DECK_COLUMNS.join()}, slideCount FROM decks WHERE instr(searchKey, ?) > 0
-       ORDER BY updatedAt DESC, id DESC LIMIT ? OFFSET ?`,
+       ORDER BY updatedAt DESC, id DESC LIMIT ?`,
       buildSearchKey(query),
-      limit,
-      offset
+      limit
     );
   }
 

@@ -6,7 +6,7 @@ import type { ClaimType, Deck, DeckDocument, Slide, SlideContent } from './types
 /** The presenter's choices on Home. */
 type DeckOptions = Pick<Deck, 'topic' | 'language' | 'style' | 'length' | 'accentHex'>;
 
-function convertTopicToTitle(topic: string): string {
+export function convertTopicToTitle(topic: string): string {
   return truncateAtWordBoundary(normalizeLine(topic), TEXT_LIMITS.deckTitle);
 }
 

@@ -1,10 +1,9 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { createPendingDeck, createTopicSlide } from '@/deck/generatedDeck';
+import { convertTopicToTitle, createPendingDeck, createTopicSlide } from '@/deck/generatedDeck';
 import type { LanguageCode } from '@/deck/languages';
 import { isProLength } from '@/deck/quota';
-import { normalizeLine } from '@/deck/text';
 import type { DeckAppearance, DeckLength, DeckStyle, SlideContent } from '@/deck/types';
 import { createInitialJob } from '@/store/generationJobs';
 import { DEFAULT_ACCENT_HEX } from '@/theme';
@@ -69,9 +68,8 @@ export function useDeckForm(): DeckForm {
     () => ({ title: '', language, style, accentHex }),
     [language, style, accentHex]
   );
-  // The input commits first, so drawing five previews never delays a keystroke.
-  const previewText = useDeferredValue(normalizeLine(topicText) || PREVIEW_PLACEHOLDER);
-  const previewSlide = useMemo(() => createTopicSlide(previewText), [previewText]);
+  const previewTitle = convertTopicToTitle(topicText) || PREVIEW_PLACEHOLDER;
+  const previewSlide = useMemo(() => createTopicSlide(previewTitle), [previewTitle]);
 
   // The topic survives Cancel and failure. It is cleared once it has become a deck.
   useEffect(

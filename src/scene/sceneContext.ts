@@ -15,15 +15,16 @@ export interface SceneContext {
 }
 
 // One entry a style: the style pickers draw all four with the same accent on each keystroke.
-const paletteCache = new Map<DeckStyle, { accentHex: string; palette: Palette }>();
+const contextCache = new Map<DeckStyle, SceneContext>();
 
 export function getSceneContext({ style, accentHex, language }: DeckAppearance): SceneContext {
-  let entry = paletteCache.get(style);
-  if (entry?.accentHex !== accentHex) {
-    entry = { accentHex, palette: buildPalette(STYLE_SPECS[style].colors, accentHex) };
-    paletteCache.set(style, entry);
+  let context = contextCache.get(style);
+  if (context?.language !== language || context.palette.baseAccent.hex !== accentHex) {
+    const palette = buildPalette(STYLE_SPECS[style].colors, accentHex);
+    context = { palette, language, direction: getLanguageDirection(language) };
+    contextCache.set(style, context);
   }
-  return { palette: entry.palette, language, direction: getLanguageDirection(language) };
+  return context;
 }
 
 /** Mirrors the frame in a right-to-left deck. */

@@ -72,7 +72,7 @@ export function createDeckListStore(
       const { query } = get();
       try {
         const [loadedDecks, totalCount] = await Promise.all([
-          deckRepository.listDecks(query, rowLimit, 0),
+          deckRepository.listDecks(query, rowLimit),
           deckRepository.countDecks(),
         ]);
         if (requestId !== latestRequestId) return;

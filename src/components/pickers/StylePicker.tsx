@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SlideOption } from '@/components/slide/SlideOption';
@@ -17,7 +17,12 @@ interface Props {
   onSelect: (style: DeckStyle) => void;
 }
 
-export function StylePicker({ slide, appearance, columnCount, onSelect }: Props): ReactElement {
+export const StylePicker = memo(function StylePicker({
+  slide,
+  appearance,
+  columnCount,
+  onSelect,
+}: Props): ReactElement {
   const optionWidth = Math.floor((useContentWidth() - GAP * (columnCount - 1)) / columnCount);
 
   return (
@@ -35,7 +40,7 @@ export function StylePicker({ slide, appearance, columnCount, onSelect }: Props)
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: GAP },

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Fill } from '@/scene/types';
@@ -9,7 +9,7 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-export function SlideFill({ fill, style }: Props): ReactElement {
+export const SlideFill = memo(function SlideFill({ fill, style }: Props): ReactElement {
   if (fill.type === 'solid') return <View style={[style, { backgroundColor: fill.color.hex }]} />;
 
   const startX = fill.direction === 'rtl' ? 1 : 0;
@@ -21,4 +21,4 @@ export function SlideFill({ fill, style }: Props): ReactElement {
       style={style}
     />
   );
-}
+});

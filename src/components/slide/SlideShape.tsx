@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
@@ -13,7 +13,7 @@ interface Props {
   scale: number;
 }
 
-export function SlideShape({ shape, scale }: Props): ReactElement {
+export const SlideShape = memo(function SlideShape({ shape, scale }: Props): ReactElement {
   const width = shape.frame.width * scale;
   const height = shape.frame.height * scale;
   const frameStyle = { ...getFrameStyle(shape.frame, scale), opacity: shape.opacity };
@@ -54,7 +54,7 @@ export function SlideShape({ shape, scale }: Props): ReactElement {
         </View>
       );
   }
-}
+});
 
 /** Layout rounds a line thinner than a pixel to nothing, so it is drawn as a fainter hairline. */
 function getHairlineCoverage(thickness: number): number {

@@ -41,7 +41,7 @@ export interface PhotoSpec {
   cornerRadius: number;
 }
 
-interface LayoutSpec {
+export interface LayoutSpec {
   background: FillRole;
   shapes: ShapeSpec[];
   photo?: PhotoSpec;

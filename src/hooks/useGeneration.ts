@@ -12,7 +12,7 @@ import type { GenerationFailure } from '@/store/generationStore';
 import { useAppContainer, useGenerationStore } from './useAppContainer';
 import { useStartGeneration } from './useStartGeneration';
 
-const REVEAL_INTERVAL_MS = 70;
+const REVEAL_INTERVAL_MS = 50;
 
 interface Generation {
   job: GenerationJob | null;

@@ -93,6 +93,31 @@ test('dragging a thumbnail reorders the slides', async ({ editor }) => {
   await editor.expectPosition(1);
 });
 
+test('dragging a thumbnail in a scrolled strip moves it by the dragged distance', async ({
+  editor,
+}) => {
+  await editor.selectSlide(7);
+
+  await editor.dragThumbnail(7, -92);
+
+  await editor.expectPosition(6);
+});
+
+test('the strip scrolls while a thumbnail is held at its edge', async ({ editor, page }) => {
+  await editor.startDrag(editor.getThumbnail(2), 180);
+  await expect
+    .poll(() =>
+      page
+        .getByLabel('Slides', { exact: true })
+        .evaluate((strip) => strip.scrollWidth - strip.clientWidth - strip.scrollLeft)
+    )
+    .toBe(0);
+
+  await page.mouse.up();
+
+  await editor.expectPosition(10);
+});
+
 test('the strip still selects slides after a thumbnail is held and not moved', async ({
   editor,
 }) => {

@@ -11,6 +11,12 @@ test('typing continues at the end of the tapped point', async ({ editor, page })
   );
 });
 
+test('a double tap on a text leaves its input focused', async ({ editor }) => {
+  await editor.getText('heading').dblclick();
+
+  await expect(editor.getInput('Heading')).toBeFocused();
+});
+
 test('Return in a heading moves to the next field', async ({ app, editor, page }) => {
   await editor.getText('heading').click();
 

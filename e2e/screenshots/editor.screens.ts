@@ -50,6 +50,7 @@ test('Editor typing', async ({ app, editor, page }) => {
   await captureScreen(page, 'editor-typing-points');
   await app.getButton('Next field').click();
   await captureScreen(page, 'editor-typing-notes');
+  await app.getButton('Previous field').click();
 
   const { width, height } = page.viewportSize();
   await page.setViewportSize({ width, height: Math.round(height * 0.6) });

@@ -82,7 +82,8 @@ class EditorDriver {
     await expect(this.app.getButton(/^Replace photo/)).toBeVisible();
   }
 
-  async dragElement(locator, distanceX, holdMs = 0) {
+  /** Leaves the mouse button pressed. */
+  async startDrag(locator, distanceX, holdMs = DRAG_HOLD_MS) {
     await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
     await this.page.mouse.down();
@@ -90,6 +91,10 @@ class EditorDriver {
     await this.page.mouse.move(x + width / 2 + distanceX, y + height / 2, {
       steps: Math.max(1, Math.abs(distanceX) / DRAG_STEP_PIXELS),
     });
+  }
+
+  async dragElement(locator, distanceX, holdMs = 0) {
+    await this.startDrag(locator, distanceX, holdMs);
     await this.page.mouse.up();
   }
 

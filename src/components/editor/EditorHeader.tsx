@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 6,
+    paddingVertical: 4,
   },
   title: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginLeft: 4 },
   saveIndicator: { flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -43,23 +43,26 @@ export const EditorOverview = memo(function EditorOverview(): ReactElement {
           <NotesCard />
         </View>
       </ScrollView>
-      <ActionBar>{isReordering ? <ReorderPanel /> : <Toolbar />}</ActionBar>
-      <ActionBar direction="row">
-        <Button
-          variant="secondary"
-          label="Present"
-          icon={Play}
-          onPress={presentDeck}
-          style={styles.button}
-        />
-        <Button label="Export" icon={Share} onPress={exportDeck} style={styles.button} />
+      <ActionBar>
+        {isReordering ? <ReorderPanel /> : <Toolbar />}
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            label="Present"
+            icon={Play}
+            onPress={presentDeck}
+            style={styles.button}
+          />
+          <Button label="Export" icon={Share} onPress={exportDeck} style={styles.button} />
+        </View>
       </ActionBar>
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1, paddingTop: 4 },
+  scrollContent: { flexGrow: 1, paddingTop: 4, paddingBottom: 6 },
   details: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  buttons: { flexDirection: 'row', gap: 10 },
   button: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { colors, MAX_COMPACT_FONT_SCALE, type ColorName } from '@/theme';
 
-export const TOOL_BUTTON_HEIGHT = 52;
+export const TOOL_BUTTON_HEIGHT = 48;
 
 interface Props {
   icon: LucideIcon;

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
@@ -32,34 +32,37 @@ export function PhotoCropper({ image, isSaving, onConfirm, onCancel }: Props): R
   return (
     <>
       <CropArea uri={image.uri} frameWidth={frameWidth} cropGesture={cropGesture} />
-      <ActionBar direction="row">
-        <IconButton icon={ZoomOut} label="Zoom out" onPress={() => zoomImage(1 / ZOOM_FACTOR)} />
-        <AppText variant="caption" color="secondaryText" align="center" style={styles.hint}>
-          Drag to move, pinch to zoom
-        </AppText>
-        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomImage(ZOOM_FACTOR)} />
-      </ActionBar>
-      <ActionBar direction="row">
-        <Button
-          variant="secondary"
-          label="Cancel"
-          disabled={isSaving}
-          onPress={onCancel}
-          style={styles.button}
-        />
-        <Button
-          label="Use photo"
-          icon={Check}
-          isLoading={isSaving}
-          onPress={() => onConfirm(getCrop())}
-          style={styles.button}
-        />
+      <ActionBar>
+        <View style={styles.row}>
+          <IconButton icon={ZoomOut} label="Zoom out" onPress={() => zoomImage(1 / ZOOM_FACTOR)} />
+          <AppText variant="caption" color="secondaryText" align="center" style={styles.hint}>
+            Drag to move, pinch to zoom
+          </AppText>
+          <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomImage(ZOOM_FACTOR)} />
+        </View>
+        <View style={styles.row}>
+          <Button
+            variant="secondary"
+            label="Cancel"
+            disabled={isSaving}
+            onPress={onCancel}
+            style={styles.button}
+          />
+          <Button
+            label="Use photo"
+            icon={Check}
+            isLoading={isSaving}
+            onPress={() => onConfirm(getCrop())}
+            style={styles.button}
+          />
+        </View>
       </ActionBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 10 },
   hint: { flex: 1, alignSelf: 'center' },
   button: { flex: 1 },
 });

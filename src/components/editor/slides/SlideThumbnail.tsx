@@ -72,7 +72,7 @@ export const SlideThumbnail = memo(function SlideThumbnail({
 });
 
 const styles = StyleSheet.create({
-  cell: { width: CELL_WIDTH, gap: 6, padding: CELL_PADDING },
+  cell: { width: CELL_WIDTH, gap: 6, padding: CELL_PADDING, paddingBottom: 4 },
   preview: { pointerEvents: 'none' },
   caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { SlideBulletRow } from '@/components/slide/SlideBulletRow';
 import { SlideFill } from '@/components/slide/SlideFill';
@@ -26,6 +26,8 @@ interface Props {
   viewportWidth: number;
   viewportHeight?: number;
   inputs: InputRegistry;
+  /** Called for a press inside the outline that misses the inputs. */
+  onPress: () => void;
 }
 
 /** The outlined inputs of one text box, positioned over its frame on the zoomed slide. */
@@ -37,12 +39,14 @@ export function FieldEditor({
   viewportWidth,
   viewportHeight,
   inputs,
+  onPress,
 }: Props): ReactElement {
   const inputCount = useTextStore((state) => state.draft[field].length);
   const { frame, bullet, direction } = text;
   const { scale, textScale } = getZoom(text, viewportWidth);
   const { justifyContent, rowGap } = getTextContainerStyle(text, textScale);
   const isEnlarged = textScale > scale;
+  const isOnAccent = backgroundFill.type === 'gradient' || backgroundFill.color.role === 'accent';
   const boxStyle = {
     width: frame.width * scale + 2 * OUTLINE_OFFSET,
     minHeight: frame.height * scale + 2 * OUTLINE_OFFSET,
@@ -58,7 +62,12 @@ export function FieldEditor({
       aria-hidden={!isActive}
       style={[styles.box, boxStyle, !isActive && inputStyles.offScreen]}>
       {isEnlarged && <SlideFill fill={backgroundFill} style={styles.background} />}
-      <View style={[styles.background, styles.outline]} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onPress()}
+        style={[styles.background, styles.outline, isOnAccent && { borderColor: text.color.hex }]}
+      />
       {Array.from({ length: inputCount }, (_, index) => {
         const input = (
           <SlideInput

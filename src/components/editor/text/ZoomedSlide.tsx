@@ -47,7 +47,8 @@ export function ZoomedSlide({ target, inputs }: Props): ReactElement {
 
   function handlePress(action: () => void): void {
     // The second tap of a double tap lands on whatever has zoomed under the finger.
-    if (!isZooming()) action();
+    if (isZooming()) requestFocus(target);
+    else action();
   }
 
   return (
@@ -96,6 +97,7 @@ export function ZoomedSlide({ target, inputs }: Props): ReactElement {
                 viewportWidth={viewportWidth}
                 viewportHeight={viewportHeight}
                 inputs={inputs}
+                onPress={() => requestFocus(target)}
               />
             )
           )}

@@ -92,6 +92,13 @@ def test_english_points_with_translated_notes_are_rejected(is_accepted, language
     assert not is_accepted(language, ENGLISH_POINTS, [SENTENCES[language]])
 
 
+@pytest.mark.parametrize("quotation_template", ['"{}"', "Repite «{}»", "Por ejemplo: “{}”"])
+def test_quoted_examples_of_a_language_lesson_are_accepted(is_accepted, quotation_template):
+    examples = [quotation_template.format(point) for point in ENGLISH_POINTS]
+
+    assert is_accepted("es", examples, [SENTENCES["es"]])
+
+
 def test_english_headings_in_title_case_are_rejected(is_accepted):
     assert not is_accepted("es", [point.title() for point in ENGLISH_POINTS])
 

@@ -37,6 +37,10 @@ def test_empty_output_twice_is_a_model_error_that_spends_no_quota(client, model)
         pytest.param(build_completion({"bullets": ["One"]}), id="unknown keys"),
         pytest.param(build_completion(build_slide(points=[])), id="no points"),
         pytest.param(build_completion(build_slide(speakerNotes=" ")), id="no speaker notes"),
+        pytest.param(
+            build_completion({"slides": [build_slide(), build_slide(points=["Four"])]}),
+            id="several slides",
+        ),
         pytest.param(build_completion(build_slide(), "length"), id="token limit"),
         pytest.param(MockResponse({"choices": []}), id="no choices"),
         pytest.param(MockResponse(b"<html>Welcome</html>"), id="HTML body"),
@@ -67,6 +71,7 @@ def test_retry_prompt_names_the_fault(client, model):
         pytest.param(build_error(400, code="content_filter"), id="HTTP error code"),
         pytest.param(build_completion({"decision": "refuse", "slides": []}), id="decision"),
         pytest.param(build_completion({"decision": "refuse"}), id="decision without slides"),
+        pytest.param(build_completion({"decision": "Refuse"}), id="capitalized decision"),
         pytest.param(build_completion("I’m sorry, but I can’t help with that."), id="prose"),
     ],
 )

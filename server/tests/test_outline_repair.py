@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 from tests.api_client import STREAM_HEADERS, get_error, parse_events, post_generation
@@ -78,6 +80,28 @@ def test_body_layouts_are_valid_and_varied(generate_slides, body_layouts, expect
     slides = generate_slides(build_outline(f"title {body_layouts} closing"))
 
     assert [slide["layout"] for slide in slides[1:-1]] == expected_layouts.split()
+
+
+def test_synonyms_of_layout_names_keep_every_slide(generate_slides):
+    slides = generate_slides(build_outline("title_slide text image statistic quotation conclusion"))
+
+    assert [(slide["layout"], slide["heading"]) for slide in slides] == [
+        ("title", "This is claim 0"),
+        ("bullets", "This is claim 1"),
+        ("photoSplit", "This is claim 2"),
+        ("bigStat", "This is claim 3"),
+        ("quote", "This is claim 4"),
+        ("closing", "This is claim 5"),
+    ]
+
+
+@pytest.mark.parametrize("output_template", ["%s", '{"outline": %s}'])
+def test_outline_array_needs_no_slides_key(generate_slides, output_template):
+    entries = build_outline(SHORT_LAYOUTS)["slides"]
+
+    slides = generate_slides(output_template % json.dumps(entries))
+
+    assert [slide["heading"] for slide in slides] == [entry["heading"] for entry in entries]
 
 
 def test_long_heading_is_cut_before_the_word_with_a_split_grapheme(generate_slides):

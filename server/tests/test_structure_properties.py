@@ -8,9 +8,9 @@ from hypothesis import strategies as st
 from deckbeam.generation.drafts import parse_outline_draft, parse_slide_draft
 from deckbeam.generation.outline import PlannedSlide, build_outline_event, repair_outline
 from deckbeam.generation.slides import repair_slide
+from deckbeam.generation.truncation import truncate_text
 from deckbeam.languages import Language
 from deckbeam.schemas import GenerateRequest, Layout
-from deckbeam.text import truncate_text
 from tests.api_client import build_request_body
 
 SLIDE_COUNTS = {"short": 6, "medium": 10, "long": 15}

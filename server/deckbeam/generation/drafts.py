@@ -1,49 +1,74 @@
-"""Lenient parsing of model output, since some servers treat `response_format` as a hint."""
+"""The outline and the slides as a model writes them, before any repair."""
 
-import json
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable
 from typing import Annotated, TypeVar
 
-from pydantic import BeforeValidator, ConfigDict, Field, ValidationError
+from pydantic import BaseModel, BeforeValidator, Field, ValidationError, model_validator
+from pydantic.alias_generators import to_snake
 
 from deckbeam.errors import TopicRefusedError
+from deckbeam.generation.json_extraction import find_json_values, remove_reasoning
 from deckbeam.generation.text_model import InvalidOutputError
-from deckbeam.schemas import CamelCaseModel, Layout
+from deckbeam.schemas import Layout
 from deckbeam.text import normalize_text
 
-_JSON_DECODER = json.JSONDecoder(strict=False)
 _PROSE_REFUSAL = re.compile(
     r"\bI(?: can['’]?t| cannot| won['’]t| will not|(?:['’]m| am) (?:unable|not able) to)\b"
 )
-_LAYOUTS_BY_NAME = {layout.lower(): layout for layout in Layout}
+# The comparison is case-sensitive, because "Null" is German for zero.
+_NULL_STRINGS = ("null", "NULL", "n/a", "N/A")
+_LAYOUTS_BY_NAME = {
+    **{layout.lower(): layout for layout in Layout},
+    "cover": Layout.TITLE,
+    "stat": Layout.BIG_STAT,
+    "statistic": Layout.BIG_STAT,
+    "quotation": Layout.QUOTE,
+    "image": Layout.PHOTO_SPLIT,
+    "photo": Layout.PHOTO_SPLIT,
+    "conclusion": Layout.CLOSING,
+}
 
 
 def _coerce_text(value: object) -> object:
+    """Normalize each line of `value`. The line breaks stay, since a list marker may follow each."""
     if value is None:
         return ""
-    return normalize_text(value) if isinstance(value, str) else value
+    if isinstance(value, list) and all(isinstance(line, str) for line in value):
+        value = "\n".join(value)
+    if isinstance(value, str):
+        return "\n".join(map(normalize_text, value.splitlines())).strip()
+    return value
 
 
 def _coerce_nullable_text(value: object) -> object:
-    # Small models write null as a string.
-    return "" if value == "null" else _coerce_text(value)
+    return "" if value in _NULL_STRINGS else _coerce_text(value)
 
 
 def _coerce_points(value: object) -> object:
-    return value.splitlines() if isinstance(value, str) else value or []
+    match value:
+        case str(lines) | [str(lines)]:
+            return lines.splitlines()
+        case _:
+            return value or []
 
 
 def _coerce_layout(value: object) -> Layout:
-    return _LAYOUTS_BY_NAME.get(re.sub(r"[\W_]", "", str(value)).lower(), Layout.BULLETS)
+    name = re.sub(r"[\W_]", "", str(value)).lower().removesuffix("slide")
+    return _LAYOUTS_BY_NAME.get(name, Layout.BULLETS)
 
 
 _Text = Annotated[str, BeforeValidator(_coerce_text)]
 _NullableText = Annotated[str, BeforeValidator(_coerce_nullable_text)]
 
 
-class _Draft(CamelCaseModel):
-    model_config = ConfigDict(coerce_numbers_to_str=True)
+class _Draft(BaseModel, hide_input_in_errors=True):
+    @model_validator(mode="before")
+    @classmethod
+    def normalize_keys(cls, value: object) -> object:
+        if isinstance(value, dict):
+            return {to_snake(key): item for key, item in value.items()}
+        return value
 
 
 class OutlineEntry(_Draft):
@@ -58,56 +83,64 @@ class OutlineDraft(_Draft):
 
 class SlideDraft(_Draft):
     heading: _Text = ""
-    subheading: _Text = ""
+    subheading: _NullableText = ""
     points: Annotated[list[_Text], BeforeValidator(_coerce_points)] = Field(default_factory=list)
-    stat_value: _Text = ""
-    stat_label: _Text = ""
-    quote_text: _Text = ""
+    stat_value: _NullableText = ""
+    stat_label: _NullableText = ""
+    quote_text: _NullableText = ""
     quote_author: _NullableText = ""
-    photo_keyword: _Text = ""
-    speaker_notes: _Text
+    photo_keyword: _NullableText = ""
+    speaker_notes: _NullableText = ""
 
 
 DraftT = TypeVar("DraftT", bound=_Draft)
 
 
 def parse_outline_draft(output: str) -> OutlineDraft:
-    answer = _remove_reasoning(output)
+    """Return the array in `output` that has headings, under whichever key it is."""
+    answer = remove_reasoning(output)
     if _is_refusal(answer):
         raise TopicRefusedError
-    return _parse_draft(answer, OutlineDraft)
+    drafts = _parse_drafts(({"slides": value} for value in find_json_values(answer)), OutlineDraft)
+    return _get_only_draft(
+        [draft for draft in drafts if any(entry.heading for entry in draft.slides)]
+    )
 
 
 def parse_slide_draft(output: str) -> SlideDraft:
-    return _parse_draft(_remove_reasoning(output), SlideDraft)
-
-
-def _remove_reasoning(output: str) -> str:
-    """Drop an inline reasoning block. Some chat templates put its opening tag in the prompt."""
-    if output.lstrip().startswith("{"):
-        return output
-    return output.split("</think>", maxsplit=1)[-1]
+    """Return the object in `output` that has speaker notes, or else any other slide field."""
+    drafts = _parse_drafts(find_json_values(remove_reasoning(output)), SlideDraft)
+    return _get_only_draft(
+        [draft for draft in drafts if draft.speaker_notes]
+        or [draft for draft in drafts if draft != SlideDraft()]
+    )
 
 
 def _is_refusal(answer: str) -> bool:
     if "{" not in answer:
         return bool(_PROSE_REFUSAL.search(answer))
-    return next(_find_json_objects(answer), {}).get("decision") == "refuse"
+    return any(
+        isinstance(value, dict) and str(value.get("decision")).lower() == "refuse"
+        for value in find_json_values(answer)
+    )
 
 
-def _parse_draft(answer: str, draft_class: type[DraftT]) -> DraftT:
-    for json_object in _find_json_objects(answer):
+def _parse_drafts(values: Iterable[object], draft_class: type[DraftT]) -> list[DraftT]:
+    drafts = []
+    for value in values:
         try:
-            return draft_class.model_validate(json_object)
+            drafts.append(draft_class.model_validate(value))
         except ValidationError:
             continue
-    raise InvalidOutputError("The output contains no JSON object that matches the schema")
+    return drafts
 
 
-def _find_json_objects(text: str) -> Iterator[dict[str, object]]:
-    """Yield each object in `text`, also inside prose, a code fence or a wrapper object."""
-    for opening_brace in re.finditer(r"\{", text):
-        try:
-            yield _JSON_DECODER.raw_decode(text, opening_brace.start())[0]
-        except (ValueError, RecursionError):
-            continue
+def _get_only_draft(drafts: list[DraftT]) -> DraftT:
+    if not drafts:
+        raise InvalidOutputError("The output contains no JSON object that matches the schema")
+    # Taking the first of several would put one slide's text under the heading of another.
+    if any(draft != drafts[0] for draft in drafts):
+        raise InvalidOutputError(
+            f"The output contains {len(drafts)} JSON objects that match the schema, instead of 1"
+        )
+    return drafts[0]

@@ -38,6 +38,7 @@ _RELATED_CODE_GROUPS = [
     {"ja", "wuu", "yue", "zh"},
 ]
 _NON_LETTERS = regex.compile(r"[^\p{Letter}\p{Mark}]+")
+_QUOTED_TEXT = regex.compile(r'["“”„«»「『][^"“”«»」』]+["“”«»」』]')
 _LOWERCASE_WORD = regex.compile(r"[\p{Lowercase_Letter}'’]+[.,;:!?]?")
 
 
@@ -49,7 +50,7 @@ class LanguageDetector:
     def check_language(self, text_groups: list[list[str]], language: Language) -> None:
         """Raise if the whole answer, or the prose of one group, is not in `language`."""
         all_texts = [text for texts in text_groups for text in texts]
-        prose_groups = [list(filter(_is_prose, texts)) for texts in text_groups]
+        prose_groups = [_extract_prose(texts) for texts in text_groups]
         if any(self._is_foreign(texts, language) for texts in [all_texts, *prose_groups]):
             raise InvalidOutputError(f"The text is not in {language.english_name}")
 
@@ -77,6 +78,12 @@ def _sum_related_probabilities(probabilities: dict[str, float], language: Langua
     code = _DETECTOR_CODES.get(language, language.value)
     related_codes = next((codes for codes in _RELATED_CODE_GROUPS if code in codes), {code})
     return sum(probabilities.get(related_code, 0) for related_code in related_codes)
+
+
+def _extract_prose(texts: list[str]) -> list[str]:
+    # The prompts ask for examples in another language, as in a language lesson, to be quoted.
+    unquoted_texts = [_QUOTED_TEXT.sub("", text) for text in texts]
+    return [text for text in unquoted_texts if _is_prose(text)]
 
 
 def _is_prose(text: str) -> bool:

@@ -3,21 +3,37 @@
 import regex
 
 from deckbeam.languages import Language
-from deckbeam.text import normalize_text, truncate_text
+from deckbeam.text import normalize_text
 
-# "> 50%" is a comparison, and "-5%" and "#1" lack the space that follows a marker.
-_BLOCK_MARKERS = regex.compile(r"^(?:(?:[-+*–—]|#{1,6})(?:\s+|$)|[•◦▪●‣・]\s*|>\s+(?=\p{L}))+")
-# The boundaries keep arithmetic such as 2*3*4, and identifiers such as snake_case or __init__.
+_BLOCK_MARKERS = regex.compile(
+    r"""
+    ^(?:
+        [•◦▪●‣・] \s*
+      | (?: [*—] | \#{2,6} ) (?: \s+ | $ )
+      | [-+–] (?! \s+ \p{Sc}? \[? \d ) (?: \s+ | $ )       # not the sign in "- 5 %"
+      | \# (?! \s+ (?: \p{Ll} | \d+$ ) ) (?: \s+ | $ )     # not "# of users" or "# 1"
+      | > (?! \s+ [A-Z]{1,3} \p{Sc}? \s* \d ) \s+ (?=\p{L})  # not "> 50%" or "> USD 5m"
+    )+
+    """,
+    regex.VERBOSE,
+)
+# The boundaries keep arithmetic such as (a+b)*c*d, and code such as COUNT(*) or __init__.
 _INLINE_MARKUP = regex.compile(
     r"""
       `+ (?P<code> [^`]+ ) `+
     | !?\[ (?P<text> [^\[\]]+ ) \]\(https?://[^\s)]+\)
-    | (?<![A-Za-z0-9*]) (?P<marker> \*{1,3} ) (?P<text> [^\s*].*? ) (?<!\s\**) (?P=marker) (?!\*)
-    | (?<!\w) (?!__[a-z]+__) (?P<marker> __? ) (?P<text> [^\s_][^_]* ) (?<!\s) (?P=marker) (?!\w)
+    | (?<![A-Za-z0-9*/)\]]) (?P<marker> \*{2,3} ) (?P<text> [^\s*/].*? )
+      (?<!\s\**) (?P=marker) (?!\*)
+    | (?<![\w*/)\]]) \* (?P<text> [^\s*/).,].*? ) (?<!\s\**) \* (?![A-Za-z0-9*])
+    | (?<!\w) (?!__(?:[a-z]+|[A-Z]+)__) (?P<marker> __? ) (?P<text> [^\s_][^_]* )
+      (?<!\s) (?P=marker) (?!\w)
     """,
     regex.VERBOSE,
 )
+_LIST_DASH = regex.compile(r"^[-–]\s+")
 _LIST_NUMBER = regex.compile(r"^\(?(?P<number>\d{1,2})(?:[.)]\s+|[．、）](?!\d)\s*)")
+_LIST_LABEL = regex.compile(r"^(?:[a-e]\)\s+|[①-⑳]\s*|Slide \d+:\s+)")
+_WORD = regex.compile(r"\p{L}+")
 # These languages write ordinals with a period, as in the German date "3. Oktober".
 _ORDINAL_PERIOD_LANGUAGES = {
     Language.CZECH,
@@ -31,19 +47,21 @@ _ORDINAL_PERIOD_LANGUAGES = {
 }
 
 
-def clean_text(text: str, max_length: int) -> str:
-    return truncate_text(remove_markup(text), max_length)
-
-
 def remove_markup(text: str) -> str:
-    return normalize_text(_remove_inline_markup(_BLOCK_MARKERS.sub("", text)))
+    """Return `text` as one line of plain text."""
+    lines = [_BLOCK_MARKERS.sub("", line) for line in text.splitlines()]
+    return normalize_text(_remove_inline_markup(" ".join(lines)))
 
 
-def remove_list_numbers(items: list[str], language: Language) -> list[str]:
-    """Remove leading numbers. Where they may be ordinals, only if they number the whole list."""
-    if language in _ORDINAL_PERIOD_LANGUAGES and not _is_numbered_list(items):
-        return items
-    return [_LIST_NUMBER.sub("", item) for item in items]
+def remove_list_markup(items: list[str], language: Language) -> list[str]:
+    """Like `remove_markup`, and also remove the markers that only the whole list identifies."""
+    # A dash before a number is a minus sign, unless every item starts with a dash.
+    if all(_LIST_DASH.match(item) for item in items if item):
+        items = [_LIST_DASH.sub("", item) for item in items]
+    plain_items = [_LIST_LABEL.sub("", remove_markup(item)) for item in items]
+    if language in _ORDINAL_PERIOD_LANGUAGES and not _is_numbered_list(plain_items):
+        return plain_items
+    return [_LIST_NUMBER.sub("", item) for item in plain_items]
 
 
 def _remove_inline_markup(text: str) -> str:
@@ -54,6 +72,8 @@ def _remove_inline_markup(text: str) -> str:
 
 
 def _is_numbered_list(items: list[str]) -> bool:
-    matches = [_LIST_NUMBER.match(item) for item in items]
+    matches = [_LIST_NUMBER.match(item) for item in items if item]
     numbers = [int(match["number"]) for match in matches if match]
-    return numbers == list(range(1, len(items) + 1))
+    # Consecutive numbers before the same noun are ordinals: "1. Quartal", "2. Quartal".
+    first_words = {word for item in items for word in _WORD.findall(item)[:1]}
+    return numbers == list(range(1, len(matches) + 1)) and len(first_words) > 1

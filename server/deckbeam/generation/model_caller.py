@@ -2,8 +2,9 @@
 
 import asyncio
 from collections.abc import Callable
+from contextlib import suppress
 from dataclasses import dataclass
-from typing import TypeVar
+from typing import Generic, TypeVar
 
 from tenacity import (
     AsyncRetrying,
@@ -14,7 +15,7 @@ from tenacity import (
     wait_random,
 )
 
-from deckbeam.errors import TopicRefusedError
+from deckbeam.errors import ModelError, TopicRefusedError
 from deckbeam.generation.prompting import build_retry_prompt
 from deckbeam.generation.text_model import (
     Completion,
@@ -29,6 +30,13 @@ _MAX_TRANSIENT_ATTEMPT_COUNT = 4
 _MAX_RETRY_AFTER_SECONDS = 5
 
 OutputT = TypeVar("OutputT")
+
+
+@dataclass(frozen=True)
+class ParsedOutput(Generic[OutputT]):
+    value: OutputT
+    # A fault that justifies the retry, but not the failure of the whole deck.
+    defect: str | None = None
 
 
 @dataclass
@@ -49,15 +57,20 @@ class ModelCaller:
         self._get_backoff = wait_exponential(backoff_seconds) + wait_random(max=backoff_seconds)
 
     async def request_output(
-        self, prompt: Prompt, parse_output: Callable[[str], OutputT]
+        self, prompt: Prompt, parse_output: Callable[[str], ParsedOutput[OutputT]]
     ) -> OutputT:
-        """Return the parsed answer to `prompt`. After `InvalidOutputError`, ask once more."""
+        """Return the parsed answer to `prompt`. If it is invalid or has a defect, retry once."""
         async with self._semaphore:
             try:
-                return parse_output(await self._request_text(prompt))
+                output = parse_output(await self._request_text(prompt))
             except InvalidOutputError as error:
                 retry_prompt = build_retry_prompt(prompt, str(error))
-            return parse_output(await self._request_text(retry_prompt))
+                return parse_output(await self._request_text(retry_prompt)).value
+            if output.defect:
+                retry_prompt = build_retry_prompt(prompt, output.defect)
+                with suppress(ModelError):
+                    output = parse_output(await self._request_text(retry_prompt))
+            return output.value
 
     async def _request_text(self, prompt: Prompt) -> str:
         call_with_retries = AsyncRetrying(

@@ -5,8 +5,9 @@ from itertools import groupby
 
 from deckbeam.generation.drafts import OutlineDraft, OutlineEntry
 from deckbeam.generation.layouts import find_most_common_indexes, repair_body_layouts
-from deckbeam.generation.markup import clean_text, remove_list_numbers
+from deckbeam.generation.markup import remove_list_markup, remove_markup
 from deckbeam.generation.text_model import InvalidOutputError
+from deckbeam.generation.truncation import truncate_text
 from deckbeam.languages import Language
 from deckbeam.schemas import (
     MAX_HEADING_LENGTH,
@@ -16,7 +17,6 @@ from deckbeam.schemas import (
     OutlineSection,
     OutlineSlide,
 )
-from deckbeam.text import truncate_text
 
 
 @dataclass(frozen=True)
@@ -65,14 +65,17 @@ def build_outline_event(outline: Outline) -> OutlineEvent:
 
 
 def _clean_entries(entries: list[OutlineEntry], language: Language) -> list[OutlineEntry]:
-    headings = [clean_text(entry.heading, MAX_HEADING_LENGTH) for entry in entries]
+    headings = [
+        truncate_text(heading, MAX_HEADING_LENGTH)
+        for heading in remove_list_markup([entry.heading for entry in entries], language)
+    ]
     return [
         OutlineEntry(
-            section=clean_text(entry.section, MAX_HEADING_LENGTH),
+            section=truncate_text(remove_markup(entry.section), MAX_HEADING_LENGTH),
             layout=entry.layout,
             heading=heading,
         )
-        for entry, heading in zip(entries, remove_list_numbers(headings, language), strict=True)
+        for entry, heading in zip(entries, headings, strict=True)
         if heading
     ]
 

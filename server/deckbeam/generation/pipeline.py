@@ -8,10 +8,11 @@ from deckbeam.errors import GenerationTimeoutError
 from deckbeam.events import EventCallback
 from deckbeam.generation.drafts import parse_outline_draft, parse_slide_draft
 from deckbeam.generation.language_check import LanguageCheck
-from deckbeam.generation.model_caller import ModelCaller, ModelUsage
+from deckbeam.generation.markup import remove_markup
+from deckbeam.generation.model_caller import ModelCaller, ModelUsage, ParsedOutput
 from deckbeam.generation.outline import Outline, PlannedSlide, build_outline_event, repair_outline
 from deckbeam.generation.prompting import build_outline_prompt, build_slide_prompt
-from deckbeam.generation.slides import repair_slide
+from deckbeam.generation.slides import find_slide_defect, repair_slide
 from deckbeam.generation.text_model import TextModel
 from deckbeam.schemas import GenerateRequest, SlideEvent
 from deckbeam.settings import Settings
@@ -57,16 +58,18 @@ class DeckPipeline:
         except ExceptionGroup as error_group:
             raise error_group.exceptions[0] from None
 
-    def _parse_outline(self, output: str) -> Outline:
+    def _parse_outline(self, output: str) -> ParsedOutput[Outline]:
         draft = parse_outline_draft(output)
-        self.check_language([[entry.heading for entry in draft.slides]], self.request.language)
-        return repair_outline(draft, self.request)
+        headings = [remove_markup(entry.heading) for entry in draft.slides]
+        self.check_language([headings], self.request.language)
+        return ParsedOutput(repair_outline(draft, self.request))
 
-    def _parse_slide(self, planned_slide: PlannedSlide, output: str) -> SlideEvent:
-        slide = repair_slide(parse_slide_draft(output), planned_slide, self.request.language)
+    def _parse_slide(self, planned_slide: PlannedSlide, output: str) -> ParsedOutput[SlideEvent]:
+        draft = parse_slide_draft(output)
+        slide = repair_slide(draft, planned_slide, self.request.language)
         visible_texts = [slide.subheading, slide.stat_label, slide.quote_text, *slide.points]
         if planned_slide.needs_heading:
             visible_texts.append(slide.heading)
         text_groups = [[text for text in visible_texts if text], [slide.speaker_notes or ""]]
         self.check_language(text_groups, self.request.language)
-        return slide
+        return ParsedOutput(slide, find_slide_defect(draft, slide.layout))

@@ -1,6 +1,30 @@
+import * as fc from 'fast-check';
+import { LineBreaker } from 'linebreak';
+
+import { normalizeLine } from '@/deck/text';
+
 import { measureWords, wrapWords } from './wrapText';
 
 const FONT_NAME = 'Arimo_400Regular';
+
+function countUnicodeBreaks(paragraph) {
+  const lineBreaker = new LineBreaker(paragraph);
+  let breakCount = 0;
+  while (lineBreaker.nextBreak()) breakCount += 1;
+  return breakCount;
+}
+
+it('splits alphabetic text where the Unicode line breaking algorithm does', () => {
+  const paragraphArbitrary = fc
+    .string({ unit: fc.constantFrom(..."aZéžλж7×  .,:;'’"), maxLength: 12 })
+    .map(normalizeLine)
+    .filter((paragraph) => paragraph !== '');
+  const property = fc.property(paragraphArbitrary, (paragraph) => {
+    expect(measureWords(paragraph, FONT_NAME)).toHaveLength(countUnicodeBreaks(paragraph));
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 2000 });
+});
 
 it.each([
   ['cooler cities', 2],

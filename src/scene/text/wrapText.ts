@@ -24,6 +24,10 @@ const HANGUL_PATTERN = /[\uAC00-\uD7A3]/;
 const THAI_PATTERN = /[\u0E01-\u0E5B]/;
 // Renderers find Thai words in a dictionary. Five letters with their marks approximate one.
 const THAI_WORD_PATTERN = /(?:[\u0E01-\u0E5B]\p{Mn}*){1,5} ?|[^\u0E01-\u0E5B]+/gu;
+// Text without a match breaks exactly after its spaces. It has only Latin, Greek or Cyrillic
+// letters, digits, and sentence punctuation that is attached to the preceding word.
+const COMPLEX_BREAK_PATTERN = /[^ .,:;'’0-9A-Za-zÀ-žΑ-ώА-џ]|[ .,:;][.,:;'’]|[.,:;]\d/;
+const SPACE_SEPARATED_WORD_PATTERN = /[^ ]+ */g;
 const MAX_CACHED_PARAGRAPH_COUNT = 256;
 
 // A keystroke changes one paragraph, and the pickers lay out the same text several times.
@@ -41,6 +45,12 @@ export function measureWords(paragraph: string, fontName: FontName): Word[] {
 }
 
 function splitWords(paragraph: string, fontName: FontName): Word[] {
+  // The line breaker takes most of the time of a scene, so ordinary sentences bypass it.
+  if (!COMPLEX_BREAK_PATTERN.test(paragraph)) {
+    const words = paragraph.match(SPACE_SEPARATED_WORD_PATTERN) ?? [];
+    return words.map((word) => measureWord([word], fontName));
+  }
+
   const lineBreaker = new LineBreaker(paragraph);
   const words: Word[] = [];
   let fragments: string[] = [];

@@ -53,10 +53,11 @@ function getSamplePoints({ x, y, width, height }) {
 }
 
 function getMinTextContrast(scene) {
-  const contrasts = scene.textBoxes.flatMap(({ frame, color }) =>
-    getSamplePoints(frame).map((point) =>
-      colord(color.hex).contrast(getBackdropColor(scene, point))
-    )
+  const contrasts = scene.textBoxes.flatMap(({ frame, color, bullet }) =>
+    getSamplePoints(frame).flatMap((point) => {
+      const backdrop = colord(getBackdropColor(scene, point));
+      return [color, bullet?.color ?? color].map(({ hex }) => backdrop.contrast(hex));
+    })
   );
   return Math.min(...contrasts);
 }

@@ -77,6 +77,28 @@ it("gives every run the deck's language", async () => {
   expect(new Set(languages)).toEqual(new Set(['de-DE']));
 });
 
+it.each([
+  ['en', ['Say hello', 'Привет'], ['en-US', 'ru-RU']],
+  ['en', ['涼しい街', '木陰'], ['ja-JP', 'ja-JP']],
+  ['ru', ['Слово שלום значит мир'], ['ru-RU', 'he-IL', 'ru-RU']],
+  ['he', ['המילה Привет פירושה שלום'], ['he-IL', 'ru-RU', 'he-IL']],
+  ['ar', ['كلمة 木陰 تعني الظل'], ['ar-SA', 'zh-CN', 'ar-SA']],
+])(
+  'gives each run of a deck in %s the language of its script: %j',
+  async (language, points, expectedLanguages) => {
+    const pptx = await exportPackage({
+      style: 'bold',
+      language,
+      slides: [{ heading: '', points }],
+    });
+
+    const languages = pptx
+      .findElements(SLIDES, 'a:r')
+      .map((run) => run.firstChild.getAttribute('lang'));
+    expect(languages).toEqual(expectedLanguages);
+  }
+);
+
 describe.each([
   ['he', 'מבוא ל-Python 3', ['he-IL', 'en-US']],
   ['ar', 'دورة الماء (H2O) في 3 خطوات.', ['ar-SA', 'en-US', 'ar-SA']],

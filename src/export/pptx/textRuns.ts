@@ -1,12 +1,18 @@
-import { isRightToLeft, type LanguageCode } from '@/deck/languages';
-import { splitByDirection } from '@/scene/text/direction';
-import type { SceneText } from '@/scene/types';
+import type { LanguageCode } from '@/deck/languages';
+import {
+  getLanguageDirection,
+  splitByDirection,
+  type DirectionalRun,
+} from '@/scene/text/direction';
+import { getScriptTraits } from '@/scene/text/scripts';
+import type { Direction, SceneText } from '@/scene/types';
 
 import { escapeMarkup } from '../escapeMarkup';
 import { LANGUAGE_TAGS } from './languageTags';
 import type { ElementParts } from './textProperties';
 
 const SLIDE_NUMBER_FIELD_ID = '{6D1C5B7E-3F0A-4C52-9B84-2E7A90D4C1F3}';
+const DEFAULT_LANGUAGES: Record<Direction, LanguageCode> = { ltr: 'en', rtl: 'ar' };
 const NO_OVERRIDES: ElementParts = { attributes: [], children: [] };
 
 /**
@@ -19,14 +25,24 @@ export function buildRunsXml(
   deckLanguage: LanguageCode,
   overrides = NO_OVERRIDES
 ): string {
-  const leftToRightLanguage = [language, deckLanguage].find((code) => !isRightToLeft(code)) ?? 'en';
   return splitByDirection(paragraph, direction)
     .map((run) => {
-      const runLanguage = run.direction === 'rtl' ? language : leftToRightLanguage;
+      const runLanguage = getRunLanguage(run, language, deckLanguage);
       const properties = buildRunPropertiesXml(runLanguage, overrides);
       return `<a:r>${properties}<a:t>${escapeMarkup(run.text)}</a:t></a:r>`;
     })
     .join('');
+}
+
+function getRunLanguage(
+  { text, direction }: DirectionalRun,
+  textBoxLanguage: LanguageCode,
+  deckLanguage: LanguageCode
+): LanguageCode {
+  const usesDeckScript = getScriptTraits(text, deckLanguage).language === deckLanguage;
+  // Only the rest of the text box tells whether a run of Han characters is Japanese or Chinese.
+  const language = usesDeckScript ? deckLanguage : getScriptTraits(text, textBoxLanguage).language;
+  return getLanguageDirection(language) === direction ? language : DEFAULT_LANGUAGES[direction];
 }
 
 export function buildSlideNumberFieldXml(

@@ -8,17 +8,22 @@ const RIGHT_TO_LEFT_EMBEDDING = '\u202B';
 const POP_DIRECTIONAL_FORMATTING = '\u202C';
 
 const RIGHT_TO_LEFT_RANGES = '\u0591-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC';
-const LATIN_RANGES = 'A-Za-zÀ-ÖØ-öø-ž';
+/** The letters of the left-to-right deck languages, without spaces or shared punctuation. */
+const LEFT_TO_RIGHT_RANGES = 'A-Za-zÀ-ÖØ-öø-\u024F\u0370-\u052F\u0900-\u1FFF\u3041-\uD7A3';
 const RIGHT_TO_LEFT_PATTERN = new RegExp(`[${RIGHT_TO_LEFT_RANGES}]`);
 /** Each pattern captures a run of its direction, with the spaces and punctuation inside it. */
 const RUN_PATTERNS: Record<Direction, RegExp> = {
-  ltr: new RegExp(`([${LATIN_RANGES}](?:[^${RIGHT_TO_LEFT_RANGES}]*[${LATIN_RANGES}0-9])?)`),
-  rtl: new RegExp(`([${RIGHT_TO_LEFT_RANGES}](?:[^${LATIN_RANGES}]*[${RIGHT_TO_LEFT_RANGES}])?)`),
+  ltr: new RegExp(
+    `([${LEFT_TO_RIGHT_RANGES}](?:[^${RIGHT_TO_LEFT_RANGES}]*[${LEFT_TO_RIGHT_RANGES}0-9])?)`
+  ),
+  rtl: new RegExp(
+    `([${RIGHT_TO_LEFT_RANGES}](?:[^${LEFT_TO_RIGHT_RANGES}]*[${RIGHT_TO_LEFT_RANGES}])?)`
+  ),
 };
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*/gu;
 const STRONG_CHARACTER_PATTERN = /[\p{L}\u200E\u200F]/u;
 
-interface DirectionalRun {
+export interface DirectionalRun {
   text: string;
   direction: Direction;
 }

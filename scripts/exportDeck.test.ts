@@ -46,6 +46,26 @@ it('exports a deck file that has a byte order mark and no optional keys', () => 
   expect(strFromU8(readOutputEntry('ppt/slides/slide1.xml'))).toContain('Cooler cities');
 });
 
+it('orders the slides by their position', () => {
+  const slides = [
+    { layout: 'closing', heading: 'Last', position: 1 },
+    { layout: 'title', heading: 'First', position: 0 },
+  ];
+
+  runExportDeck(JSON.stringify({ ...DECK, slides }));
+
+  expect(strFromU8(readOutputEntry('ppt/slides/slide1.xml'))).toContain('First');
+});
+
+it.each([
+  [' DE_at ', 'de-DE'],
+  ['zh-hant', 'zh-TW'],
+])('reads the language %j as %s', (language, expectedTag) => {
+  runExportDeck(JSON.stringify({ ...DECK, language }));
+
+  expect(strFromU8(readOutputEntry('docProps/core.xml'))).toContain(`>${expectedTag}<`);
+});
+
 it('turns a photo with EXIF orientation 6 upright', async () => {
   await sharp(await createJpeg(40, 30))
     .withMetadata({ orientation: 6 })
@@ -64,6 +84,12 @@ it.each([
     JSON.stringify({ ...DECK, slides: [{ layout: 'chart', heading: '' }] }),
     /slides\[0\]\.layout/,
   ],
+  [
+    'a misspelled slide key',
+    JSON.stringify({ ...DECK, slides: [{ layout: 'title', heading: '', speakerNote: 'Pause' }] }),
+    /Unrecognized key: "speakerNote"/,
+  ],
+  ['an unsupported language', JSON.stringify({ ...DECK, language: 'fil' }), /at language/],
   ['a missing photo', JSON.stringify(PHOTO_DECK), /Cannot read photo .*oak\.jpg/],
 ])('reports %s and writes no file', (_, deckJson, expectedMessage) => {
   const { status, stderr } = runExportDeck(deckJson);

@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { LANGUAGE_CODES } from '@/deck/languages';
 import { MAX_SLIDE_COUNT, TEXT_LIMITS } from '@/deck/limits';
+import { MAX_PHOTO_WIDTH } from '@/deck/photoCrop';
 import { countCodePoints } from '@/deck/text';
 import { DECK_STYLES } from '@/deck/types';
 import { buildPptx } from '@/export/pptx/buildPptx';
@@ -14,7 +15,22 @@ import { accentHexSchema } from '@/validation/inputSchemas';
 import { slideContentSchema } from '@/validation/slideSchemas';
 
 const USAGE = 'Usage: npm run export:deck -- <deck.json> <output.pptx>';
-const MAX_PHOTO_EDGE = 1600;
+
+/** Converts "EN" or "pt-BR" to a deck language. Any other tag is returned unchanged. */
+function normalizeLanguageTag(tag: string): string {
+  const subtags = `${tag.trim().replaceAll('_', '-').toLowerCase()}-`;
+  return LANGUAGE_CODES.find((code) => subtags.startsWith(`${code.toLowerCase()}-`)) ?? tag;
+}
+
+// An unknown key is an error, because the text under a misspelled one would be lost.
+const slideSchema = z.strictObject({
+  ...slideContentSchema.shape,
+  photoUri: z.string().nullish(),
+  position: z.int().optional(),
+  id: z.unknown().optional(),
+  deckId: z.unknown().optional(),
+  uncheckedClaims: z.unknown().optional(),
+});
 
 const deckSchema = z.object({
   title: z
@@ -23,13 +39,19 @@ const deckSchema = z.object({
       (title) => countCodePoints(title) <= TEXT_LIMITS.deckTitle,
       `Expected at most ${TEXT_LIMITS.deckTitle} code points`
     ),
-  language: z.enum(LANGUAGE_CODES),
+  language: z.string().overwrite(normalizeLanguageTag).pipe(z.enum(LANGUAGE_CODES)),
   style: z.string().trim().toLowerCase().pipe(z.enum(DECK_STYLES)),
   accentHex: accentHexSchema,
   slides: z
-    .array(slideContentSchema.extend({ photoUri: z.string().nullish() }))
+    .array(slideSchema)
     .min(1)
-    .max(MAX_SLIDE_COUNT),
+    .max(MAX_SLIDE_COUNT)
+    // The slides of an event stream arrive in any order.
+    .transform((slides) =>
+      slides
+        .map((slide, index) => ({ position: index, ...slide }))
+        .sort((first, second) => first.position - second.position)
+    ),
 });
 
 async function readDeck(deckPath: string): Promise<z.infer<typeof deckSchema>> {
@@ -48,7 +70,7 @@ async function readPhoto(photoPath: string): Promise<Uint8Array> {
   try {
     return await sharp(photoPath)
       .autoOrient()
-      .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
+      .resize(MAX_PHOTO_WIDTH, MAX_PHOTO_WIDTH, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 90 })
       .toBuffer();

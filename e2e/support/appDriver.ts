@@ -37,6 +37,14 @@ export class AppDriver {
       (json) => globalThis.devEnvironment.insertDocuments(JSON.parse(json)),
       JSON.stringify(documents)
     );
+    // The rows may have joined one of the app's transactions, which a restart would roll back.
+    // BEGIN fails until that transaction has committed.
+    await expect(() =>
+      this.page.evaluate(async () => {
+        const connection = await globalThis.devEnvironment.services.openDatabase();
+        await connection.execAsync('BEGIN; COMMIT;');
+      })
+    ).toPass();
     await this.launchApp();
   }
 

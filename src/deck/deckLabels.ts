@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 /** Within this many months of today, a date is unambiguous without its year. */
 const YEARLESS_MONTH_COUNT = 6;
 
-export function formatCount(count: number, noun: 'deck' | 'slide'): string {
+export function formatCount(count: number, noun: 'deck' | 'slide' | 'thing'): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 

@@ -3,15 +3,9 @@ import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { createApp } from '@/App';
 import { buildSlide } from '@/testing/builders';
 import { pressButton } from '@/testing/renderApp';
-import {
-  ignoreInteractionManagerWarning,
-  pressButtonTwice,
-  renderEditor,
-} from '@/testing/renderEditor';
+import { pressButtonTwice, renderEditor } from '@/testing/renderEditor';
 
 jest.useFakeTimers();
-
-beforeAll(ignoreInteractionManagerWarning);
 
 function renderPhotoSlide(photoUri = null) {
   return renderEditor({ slides: [buildSlide({ layout: 'photoSplit', photoUri }), buildSlide()] });

@@ -3,16 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { GenerationError } from '@/api/generationError';
 import { buildSlide } from '@/testing/builders';
 import { changeText, pressButton, pressControl } from '@/testing/renderApp';
-import {
-  ignoreInteractionManagerWarning,
-  openDeck,
-  pressButtonTwice,
-  renderEditor,
-} from '@/testing/renderEditor';
+import { openDeck, pressButtonTwice, renderEditor } from '@/testing/renderEditor';
 
 jest.useFakeTimers();
-
-beforeAll(ignoreInteractionManagerWarning);
 
 function buildSlides(...headings) {
   return headings.map((heading) => buildSlide({ heading }));

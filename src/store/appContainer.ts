@@ -1,6 +1,7 @@
 import { initializeDatabase } from '@/database/database';
 import { DeckRepository } from '@/database/deckRepository';
 import { EntitlementRepository } from '@/database/entitlementRepository';
+import { PhotoPickRepository } from '@/database/photoPickRepository';
 import { SettingsRepository } from '@/database/settingsRepository';
 import { UsageRepository } from '@/database/usageRepository';
 import type { AppServices } from '@/services/appServices';
@@ -60,7 +61,7 @@ export async function loadAppContainer(services: AppServices): Promise<AppContai
 
   return {
     ...dependencies,
-    photoPickRecovery: new PhotoPickRecovery(database, services.photos),
+    photoPickRecovery: new PhotoPickRecovery(new PhotoPickRepository(database), services.photos),
     deckListStore: createDeckListStore(deckRepository, services),
     generationStore: createGenerationStore(dependencies),
     paywallStore: createPaywallStore(),

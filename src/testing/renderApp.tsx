@@ -4,6 +4,16 @@ import { createApp } from '@/App';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+/** react-native-draggable-flatlist reads this deprecated whenever its keys change. */
+function ignoreInteractionManagerWarning() {
+  const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  // React Native warns on the first read only.
+  void jest.requireActual('react-native').InteractionManager;
+  warnSpy.mockRestore();
+}
+
+beforeAll(ignoreInteractionManagerWarning);
+
 /** Launches the whole app on `services`, and waits for Home. */
 export async function renderApp(services) {
   const App = createApp(services);

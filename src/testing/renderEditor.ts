@@ -42,14 +42,6 @@ export function fireInputEvent(label, eventName, nativeEvent = {}) {
   return act(async () => fireEvent(input, eventName, { nativeEvent, preventDefault() {} }));
 }
 
-/** react-native-draggable-flatlist reads this deprecated export whenever its keys change. */
-export function ignoreInteractionManagerWarning() {
-  const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  // React Native warns on the first read only.
-  void jest.requireActual('react-native').InteractionManager;
-  warnSpy.mockRestore();
-}
-
 export async function pressButtonTwice(name) {
   const button = await screen.findByRole('button', { name });
   await act(async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
+import { formatCount } from '@/deck/deckLabels';
 import { countFindings } from '@/deck/factCheck';
 import { canAddPoint } from '@/deck/slideText';
 import { useDocumentStore, usePanelStore, useTextStore } from '@/hooks/editor/useEditorStores';
@@ -31,7 +32,7 @@ export function SlideCaption(): ReactElement {
       {findingCount > 0 && (
         <Chip
           tone="warning"
-          label={`${findingCount} ${findingCount === 1 ? 'thing' : 'things'} to check`}
+          label={`${formatCount(findingCount, 'thing')} to check`}
           onPress={() => openPanel('findings')}
         />
       )}

@@ -24,13 +24,15 @@ export const SlideView = memo(function SlideView({
   hiddenField,
 }: Props): ReactElement {
   const scale = width / SLIDE_WIDTH;
+  // At a fractional height, the background would show below a shape that reaches the edge.
+  const height = Math.floor(SLIDE_HEIGHT * scale);
   const textBoxes = scene.textBoxes.filter(
     ({ field, paragraphs }) => field !== hiddenField && paragraphs.length > 0
   );
 
   return (
     // The scene is already mirrored for its language, so the phone's direction must not apply.
-    <View style={[styles.slide, { width, height: SLIDE_HEIGHT * scale, direction: 'ltr' }]}>
+    <View style={[styles.slide, { width, height, direction: 'ltr' }]}>
       <SlideFill fill={scene.background} style={StyleSheet.absoluteFill} />
       {scene.shapes.map((shape, index) => (
         <SlideShape key={index} shape={shape} scale={scale} />

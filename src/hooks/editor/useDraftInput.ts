@@ -23,7 +23,7 @@ export function useDraftInput(
   const { field, index } = target;
   const key = getTargetKey(target);
   const { textStore, saveStore } = useEditorStores();
-  const { changeText, clearFocusRequest, handleFocus, moveFocus, removePoint, stopEditing } =
+  const { changeText, clearFocusRequest, handleFocus, moveFocus, removePoint } =
     textStore.getState();
   const value = useTextStore((state) => state.draft[field][index]);
   const caretOffset = useTextStore((state) =>
@@ -67,9 +67,8 @@ export function useDraftInput(
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
-    const pressedKey = event.nativeEvent.key;
-    if (pressedKey === 'Escape') stopEditing();
-    if (pressedKey === 'Backspace' && field === 'points' && value === '') removeEmptyPoint(event);
+    const isBackspace = event.nativeEvent.key === 'Backspace';
+    if (isBackspace && field === 'points' && value === '') removeEmptyPoint(event);
   }
 
   const acceptsLineBreaks = field === 'points' || field === 'speakerNotes';

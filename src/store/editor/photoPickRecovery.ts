@@ -1,10 +1,7 @@
-import type { Database } from '@/database/database';
+import type { PhotoPickRepository, SlideLocation } from '@/database/photoPickRepository';
 import type { PhotoService } from '@/services/photos';
 
-interface RecoveredPick {
-  deckId: string;
-  slideId: string;
-  slideIndex: number;
+interface RecoveredPick extends SlideLocation {
   uri: string;
 }
 
@@ -16,23 +13,17 @@ export class PhotoPickRecovery {
   private recoveredPick: RecoveredPick | null = null;
 
   constructor(
-    private readonly database: Database,
+    private readonly repository: PhotoPickRepository,
     private readonly photos: PhotoService
   ) {}
 
   savePendingSlideId(slideId: string | null): Promise<void> {
-    return this.database.runTransaction({
-      sql: 'UPDATE settings SET pendingPhotoSlideId = ?',
-      parameters: [slideId],
-    });
+    return this.repository.savePendingSlideId(slideId);
   }
 
   /** Returns the pick that the previous launch left unfinished, and retains it for `takePick`. */
   async recoverPick(): Promise<RecoveredPick | null> {
-    const [slide] = await this.database.queryRows<Omit<RecoveredPick, 'uri'>>(
-      `SELECT deckId, slides.id AS slideId, position AS slideIndex
-       FROM settings JOIN slides ON slides.id = pendingPhotoSlideId`
-    );
+    const slide = await this.repository.loadPendingSlide();
     if (!slide) return null;
 
     const uri = await this.photos.getInterruptedPick();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { AccentPicker } from '@/components/pickers/AccentPicker';
 import { StylePicker } from '@/components/pickers/StylePicker';
@@ -10,6 +10,7 @@ import { getCurrentSlide } from '@/store/editor/documentStore';
 
 export function ThemePicker(): ReactElement {
   const slide = useDocumentStore(getCurrentSlide);
+  const previewSlide = useMemo(() => fillEmptyFields(slide), [slide]);
   const deck = useDocumentStore((state) => state.document.deck);
   const setDeckField = useDocumentStore((state) => state.setDeckField);
   const columnCount = useIsShortScreen() ? 4 : 2;
@@ -17,7 +18,7 @@ export function ThemePicker(): ReactElement {
   return (
     <>
       <StylePicker
-        slide={fillEmptyFields(slide)}
+        slide={previewSlide}
         appearance={deck}
         columnCount={columnCount}
         onSelect={(style) => setDeckField('style', style)}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -25,6 +25,8 @@ export function SlidePage({
 }: Props): ReactElement | null {
   const slide = useDocumentStore((state) => state.document.slides[index]);
   const deck = useDocumentStore((state) => state.document.deck);
+  // The neighbours are off screen, so they can follow a change of theme later.
+  const deferredDeck = useDeferredValue(deck);
 
   const pageStyle = useAnimatedStyle(() => {
     // After a jump to a distant slide, `position` follows one frame later.
@@ -40,7 +42,7 @@ export function SlidePage({
           variant="large"
           slide={slide}
           slideNumber={index + 1}
-          appearance={deck}
+          appearance={index === currentIndex ? deck : deferredDeck}
           width={slideWidth}
         />
       </View>

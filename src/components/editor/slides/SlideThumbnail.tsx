@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SlidePreview } from '@/components/slide/SlidePreview';
@@ -28,7 +28,8 @@ export const SlideThumbnail = memo(function SlideThumbnail({
   onStartDrag,
 }: Props): ReactElement {
   const slide = useDocumentStore((state) => state.document.slides[index]);
-  const deck = useDocumentStore((state) => state.document.deck);
+  // After a change of theme, the large slide is drawn first.
+  const deck = useDeferredValue(useDocumentStore((state) => state.document.deck));
   const isSelected = useDocumentStore((state) => state.slideIndex === index);
   const selectSlide = useDocumentStore((state) => state.selectSlide);
   const claim = getVisibleClaim(slide);

@@ -3,6 +3,7 @@ import { DeckRepository } from '@/database/deckRepository';
 import type { DeckDocument } from '@/deck/types';
 import type { AppServices } from '@/services/appServices';
 import { createDeviceServices } from '@/services/deviceServices';
+import { isRunningInExpoGo } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { Storage } from 'expo-sqlite/kv-store';
 import { Platform } from 'react-native';
@@ -11,6 +12,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { getApiUrl } from './apiUrl';
 import { loadBrowserServices } from './browser/browserServices';
 import { FakeBilling, type FakeBillingState } from './FakeBilling';
+import { FakeReminders } from './FakeReminders';
 import { createFaultInjectingFetch, type GenerationFault } from './generationFaults';
 
 const BILLING_STATE_KEY = 'billingState';
@@ -41,6 +43,8 @@ export async function loadDevEnvironment(): Promise<DevEnvironment> {
     ...createDeviceServices(apiUrl),
     billing,
     generation: createGenerationClient(apiUrl, createFaultInjectingFetch(faultStore)),
+    // Expo Go on Android cannot create notification channels.
+    ...(Platform.OS === 'android' && isRunningInExpoGo() && { reminders: new FakeReminders() }),
     ...(Platform.OS === 'web' && (await loadBrowserServices())),
   };
 

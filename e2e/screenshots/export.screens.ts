@@ -1,5 +1,5 @@
-import { expect, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { expect, test } from '../support/fixtures';
 
 test('Export', async ({ app, page }) => {
   const exportFiles = await page.evaluateHandle(

@@ -27,5 +27,6 @@ export const useEntitlementStore = createStoreHook((container) => container.enti
 export const useGenerationStore = createStoreHook((container) => container.generationStore);
 export const useReminderStore = createStoreHook((container) => container.reminderStore);
 export const useSettingsStore = createStoreHook((container) => container.settingsStore);
+export const useSheetStore = createStoreHook((container) => container.sheetStore);
 export const useToastStore = createStoreHook((container) => container.toastStore);
 export const useUsageStore = createStoreHook((container) => container.usageStore);

@@ -10,6 +10,7 @@ import type { GenerationJob } from '@/store/generationJobs';
 import type { GenerationFailure } from '@/store/generationStore';
 
 import { useAppContainer, useGenerationStore } from './useAppContainer';
+import { useKeepAwake } from './useKeepAwake';
 import { useStartGeneration } from './useStartGeneration';
 
 const REVEAL_INTERVAL_MS = 50;
@@ -49,6 +50,9 @@ export function useGeneration(): Generation {
   const startGeneration = useStartGeneration();
   const visibleSlides = useVisibleSlides(progress.slides);
   const isFinished = status === 'succeeded' && visibleSlides.length === progress.slides.length;
+
+  // Locking the screen would suspend the app and drop the stream.
+  useKeepAwake(status === 'generating');
 
   // Cancel and Android's Back both remove the screen.
   useEffect(() => navigation.addListener('beforeRemove', cancelJob), [navigation, cancelJob]);

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useResumePhotoPick } from '@/hooks/editor/useResumePhotoPick';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
@@ -36,9 +36,9 @@ export function AppNavigation({ onReady }: Props): ReactElement {
 
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} onReady={handleReady}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <ToastHost />
     </NavigationContainer>
   );

@@ -6,6 +6,8 @@ import { openTab, pressButton, pressControl, renderApp } from '@/testing/renderA
 import { setBillingState } from '@/testing/subscriptionSteps';
 import { createTestServices, failNextTransaction } from '@/testing/testServices';
 
+jest.useFakeTimers();
+
 async function renderAccount({ permission = 'granted', billingState = 'free' } = {}) {
   const documents = [{ deck: buildDeck(), slides: [buildSlide()] }];
   const services = await createTestServices({ billingState, documents, generationsUsed: 1 });

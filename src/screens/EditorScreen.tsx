@@ -1,17 +1,16 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { DeckEditor } from '@/components/editor/DeckEditor';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useEditorLoader } from '@/hooks/editor/useEditorLoader';
 import { EditorStoresContext } from '@/hooks/editor/useEditorStores';
 import type { RootScreenProps } from '@/navigation/routes';
-import { colors } from '@/theme';
 
 export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): ReactElement {
   const { stores, hasFailed, retryLoad } = useEditorLoader(route.params);
@@ -43,11 +42,7 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
 
   return (
     <Screen>
-      <ActivityIndicator aria-label="Opening deck" color={colors.icon} style={styles.spinner} />
+      <Spinner label="Opening deck" />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { flex: 1 },
-});

@@ -66,6 +66,14 @@ it('selects a language found by its native name', async () => {
   expect(screen.getByLabelText('Language, Spanish')).toBeOnTheScreen();
 });
 
+it('hides the screen from screen readers while a sheet covers it', async () => {
+  await renderHome();
+
+  await pressButton('Language, English');
+
+  expect(screen.queryByLabelText('Topic')).toBeNull();
+});
+
 it('applies a hex colour typed in shorthand', async () => {
   await renderHome();
   await pressButton('Custom colour');

@@ -3,7 +3,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FullScreenSlide } from '@/components/presenter/FullScreenSlide';
 import { PresenterTimer } from '@/components/presenter/PresenterTimer';
@@ -12,10 +12,11 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { usePresenter } from '@/hooks/presenter/usePresenter';
 import type { RootScreenProps } from '@/navigation/routes';
-import { colors, SCREEN_MARGIN } from '@/theme';
+import { SCREEN_MARGIN } from '@/theme';
 
 export function PresenterScreen(screenProps: RootScreenProps<'Presenter'>): ReactElement {
   const presenter = usePresenter(screenProps);
@@ -50,9 +51,7 @@ export function PresenterScreen(screenProps: RootScreenProps<'Presenter'>): Reac
       {deckDocument && (
         <PresenterView deckDocument={deckDocument} slideIndex={slideIndex} onStep={stepSlide} />
       )}
-      {!deckDocument && !hasLoadFailed && (
-        <ActivityIndicator aria-label="Loading slides" color={colors.icon} style={styles.spinner} />
-      )}
+      {!deckDocument && !hasLoadFailed && <Spinner label="Loading slides" />}
       {hasLoadFailed && (
         <>
           <StatusMessage
@@ -78,5 +77,4 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 12,
   },
-  spinner: { flex: 1 },
 });

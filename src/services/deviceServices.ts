@@ -1,7 +1,7 @@
 import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { createGenerationClient } from '@/api/generationClient';
@@ -21,8 +21,11 @@ import { deviceReminders } from './reminders';
 const DATABASE_NAME = 'deckbeam.db';
 
 export function createDeviceServices(apiUrl: string): AppServices {
+  let connection: SQLiteDatabase | undefined;
+
   return {
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    // On Android, garbage collection of any one handle closes the shared native connection.
+    openDatabase: async () => (connection ??= await openDatabaseAsync(DATABASE_NAME)),
     createId: randomUUID,
     getDeviceLocales: getLocales,
     readFontFile: readBundledFontFile,

@@ -37,9 +37,7 @@ describe('writePptx', () => {
 
 describe('writePdf', () => {
   beforeEach(() => {
-    const printedFile = new File(Paths.cache, 'printed.pdf');
-    printedFile.create();
-    printToFileAsync.mockResolvedValue({ uri: printedFile.uri });
+    printToFileAsync.mockResolvedValue({ base64: btoa('%PDF') });
   });
 
   it('prints 16:9 pages', async () => {
@@ -48,10 +46,16 @@ describe('writePdf', () => {
     expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 960, height: 540 });
   });
 
-  it('gives the printed file the requested name', async () => {
+  it('ignores the system font scale', async () => {
+    await exportFiles.writePdf('Pitch.pdf', '<html></html>');
+
+    expect(printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
+  });
+
+  it('writes the printed bytes', async () => {
     const { uri } = await exportFiles.writePdf('Pitch.pdf', '<html></html>');
 
-    expect(new File(uri)).toMatchObject({ name: 'Pitch.pdf', exists: true });
+    expect(await new File(uri).text()).toBe('%PDF');
   });
 });
 

@@ -38,10 +38,12 @@ function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
-function prepareDestination(fileName: string): File {
+function createExportFile(fileName: string): File {
   const directory = getExportDirectory();
   directory.create({ idempotent: true });
-  return new File(directory, fileName);
+  const file = new File(directory, fileName);
+  file.create({ overwrite: true });
+  return file;
 }
 
 function isPickerCancellation(error: unknown): boolean {
@@ -63,21 +65,26 @@ async function saveToPickedDirectory(file: ExportFile): Promise<boolean> {
 export function createExportFileService(platform: PlatformOSType): ExportFileService {
   return {
     async writePptx(fileName, bytes) {
-      const destination = prepareDestination(fileName);
-      destination.create({ overwrite: true });
+      const destination = createExportFile(fileName);
       destination.write(bytes);
       return { uri: destination.uri, fileName, format: 'pptx' };
     },
 
     async writePdf(fileName, html) {
-      const { uri: temporaryUri } = await printToFileAsync({
+      const { base64 } = await printToFileAsync({
         html,
         width: SLIDE_WIDTH,
         height: SLIDE_HEIGHT,
         margins: { top: 0, right: 0, bottom: 0, left: 0 },
+        // Android otherwise applies the system font scale.
+        textZoom: 100,
+        // Expo Go on Android denies access to the printed file.
+        base64: true,
       });
-      const destination = prepareDestination(fileName);
-      await new File(temporaryUri).move(destination, { overwrite: true });
+      if (!base64) throw new Error(`printToFileAsync returned no base64 data for ${fileName}`);
+
+      const destination = createExportFile(fileName);
+      destination.write(base64, { encoding: 'base64' });
       return { uri: destination.uri, fileName, format: 'pdf' };
     },
 
@@ -86,8 +93,10 @@ export function createExportFileService(platform: PlatformOSType): ExportFileSer
     saveToDevice: platform === 'android' ? saveToPickedDirectory : undefined,
 
     async deleteAllFiles() {
-      const directory = getExportDirectory();
-      if (directory.exists) directory.delete();
+      // expo-print leaves its own copy of each PDF in "Print".
+      for (const directory of [getExportDirectory(), new Directory(Paths.cache, 'Print')]) {
+        if (directory.exists) directory.delete();
+      }
     },
   };
 }

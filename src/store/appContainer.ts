@@ -16,6 +16,7 @@ import { createPaywallStore, type PaywallStore } from './paywallStore';
 import { deleteUnreferencedPhotos } from './photoCleanup';
 import { createReminderStore, type ReminderStore } from './reminderStore';
 import { loadSettingsStore, type SettingsStore } from './settingsStore';
+import { createSheetStore, type SheetStore } from './sheetStore';
 import { createToastStore, type ToastStore } from './toastStore';
 import { loadUsageStore, type UsageStore } from './usageStore';
 
@@ -31,6 +32,7 @@ export interface AppContainer {
   paywallStore: PaywallStore;
   reminderStore: ReminderStore;
   settingsStore: SettingsStore;
+  sheetStore: SheetStore;
   toastStore: ToastStore;
   usageStore: UsageStore;
 }
@@ -66,6 +68,7 @@ export async function loadAppContainer(services: AppServices): Promise<AppContai
     generationStore: createGenerationStore(dependencies),
     paywallStore: createPaywallStore(),
     reminderStore: createReminderStore(services.reminders, dependencies.settingsStore),
+    sheetStore: createSheetStore(),
     toastStore: createToastStore(),
   };
 }

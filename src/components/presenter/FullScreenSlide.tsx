@@ -57,7 +57,7 @@ export function FullScreenSlide({ deckDocument, slideIndex, onStep, onExit }: Pr
   }));
 
   return (
-    <View style={styles.screen} onAccessibilityEscape={onExit}>
+    <View collapsable={false} style={styles.screen} onAccessibilityEscape={onExit}>
       <StatusBar hidden style="light" />
       <SlideStepper
         deckDocument={deckDocument}

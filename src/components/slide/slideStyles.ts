@@ -36,6 +36,7 @@ export function getTextStyle(text: SceneText, scale: number): TextStyle {
   return {
     fontFamily: text.fontName,
     // The weight of a bundled font is in its file. A system font has to be asked for it.
+    // app.json registers the bold files with their weight, so that Android still uses them then.
     fontWeight: text.usesSystemFont && FONT_FACES[text.fontName].isBold ? 'bold' : undefined,
     fontSize: text.fontSize * scale,
     lineHeight: text.lineHeight * scale,

@@ -63,7 +63,7 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             style={{ marginTop: insets.top, marginBottom: insets.bottom }}
             contentContainerStyle={styles.scrollContent}>
-            <View style={styles.dialog} onAccessibilityEscape={onCancel}>
+            <View collapsable={false} style={styles.dialog} onAccessibilityEscape={onCancel}>
               {icon && (
                 <View style={styles.icon}>
                   <IconTile icon={icon} tone={tone} size="large" />

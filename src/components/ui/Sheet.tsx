@@ -3,11 +3,13 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetStore } from '@/hooks/useAppContainer';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { colors, MAX_SCREEN_WIDTH, radii, SCREEN_MARGIN } from '@/theme';
 
@@ -25,6 +27,15 @@ function renderBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
       opacity={0.4}
     />
   );
+}
+
+// The default background and handle are announced as adjustable controls that do nothing.
+function renderBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function renderHandle(): ReactElement {
+  return <View style={styles.handle} />;
 }
 
 interface Props {
@@ -51,8 +62,10 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   // Calling dismiss() on a modal that is not presented makes it ignore the next present().
   const isPresentedRef = useRef(false);
+  const registerSheet = useSheetStore((state) => state.registerSheet);
 
   useHardwareBack(isVisible, onClose);
+  useEffect(() => (isVisible ? registerSheet() : undefined), [isVisible, registerSheet]);
 
   useEffect(() => {
     if (isVisible === isPresentedRef.current) return;
@@ -81,7 +94,7 @@ export function Sheet({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[styles.content, isFullHeight ? styles.fullHeight : { paddingBottom }]}>
       {header}
@@ -98,8 +111,8 @@ export function Sheet({
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       topInset={insets.top + SCREEN_MARGIN}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={renderBackground}
+      handleComponent={renderHandle}
       onDismiss={handleDismiss}>
       {isFullHeight ? (
         content
@@ -112,14 +125,20 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.sheet,
   },
-  handle: { width: 40, backgroundColor: colors.strongBorder },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.strongBorder,
+  },
   content: {
     width: '100%',
     maxWidth: MAX_SCREEN_WIDTH,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppContainer } from '@/hooks/useAppContainer';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import type { RootScreenProps } from '@/navigation/routes';
 import { runInBackground } from '@/store/backgroundTask';
 
@@ -10,10 +11,7 @@ export function usePresenterDisplay(isFullScreen: boolean): void {
   const navigation = useNavigation<RootScreenProps<'Presenter'>['navigation']>();
   const { display } = useAppContainer().services;
 
-  useEffect(() => {
-    runInBackground('activate keep-awake', display.setKeepAwake(true));
-    return () => runInBackground('deactivate keep-awake', display.setKeepAwake(false));
-  }, [display]);
+  useKeepAwake(true);
 
   useEffect(() => {
     if (!isFullScreen) return;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { usePhotoStore } from '@/hooks/editor/useEditorStores';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import type { RootScreenProps } from '@/navigation/routes';
-import { colors } from '@/theme';
 
 import { PhotoCropper } from './PhotoCropper';
 
@@ -24,7 +24,7 @@ export function CropScreen(): ReactElement {
   }, [navigation]);
 
   return (
-    <View onAccessibilityEscape={cancelPhoto} style={StyleSheet.absoluteFill}>
+    <View collapsable={false} onAccessibilityEscape={cancelPhoto} style={StyleSheet.absoluteFill}>
       <Screen>
         <TitleBar prefix="Crop your" emphasis="photo" />
         {'image' in step ? (
@@ -35,17 +35,9 @@ export function CropScreen(): ReactElement {
             onCancel={cancelPhoto}
           />
         ) : (
-          <ActivityIndicator
-            aria-label="Opening photo"
-            color={colors.icon}
-            style={styles.spinner}
-          />
+          <Spinner label="Opening photo" />
         )}
       </Screen>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { flex: 1 },
-});

@@ -63,6 +63,7 @@ export function FieldEditor({
       style={[styles.box, boxStyle, !isActive && inputStyles.offScreen]}>
       {isEnlarged && <SlideFill fill={backgroundFill} style={styles.background} />}
       <Pressable
+        accessible={false}
         aria-hidden
         tabIndex={-1}
         onPress={() => onPress()}

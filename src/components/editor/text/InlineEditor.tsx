@@ -23,8 +23,13 @@ export function InlineEditor(): ReactElement | null {
   if (!target) return null;
   const isEditingNotes = target.field === 'speakerNotes';
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={StyleSheet.absoluteFill}>
-      <View onAccessibilityEscape={stopEditing} style={styles.fill}>
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      collapsable={false}
+      onAccessibilityEscape={stopEditing}
+      style={StyleSheet.absoluteFill}>
+      <View style={styles.fill}>
         <View
           collapsable={false}
           aria-hidden={isEditingNotes}

@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, Text, TextInput, View } from 'react-native';
 
 import { getTextStyle, SLIDE_TEXT_PROPS } from '@/components/slide/slideStyles';
 import { FIELD_PROMPTS } from '@/deck/fieldPrompts';
@@ -43,7 +43,8 @@ export function SlideInput({ target, text, scale, maxHeight, inputs }: Props): R
         aria-label={getTargetLabel(target)}
         placeholder={prompt}
         placeholderTextColor={faintColor}
-        selectionColor={faintColor}
+        // iOS also draws the caret in this color, and makes the selection translucent itself.
+        selectionColor={Platform.OS === 'ios' ? text.color.hex : faintColor}
         cursorColor={text.color.hex}
         style={[textStyle, inputStyles.input, styles.input]}
       />

@@ -69,6 +69,7 @@ export function ZoomedSlide({ target, inputs }: Props): ReactElement {
             />
           </View>
           <Pressable
+            accessible={false}
             aria-hidden
             tabIndex={-1}
             onPress={() => handlePress(stopEditing)}

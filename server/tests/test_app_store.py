@@ -102,6 +102,14 @@ def test_invalid_certificate_chain_is_rejected(client, chain):
     assert get_error(response) == (403, "pro_required")
 
 
+def test_transaction_signed_before_its_certificates_existed_is_rejected(client):
+    transaction = build_transaction(signedDate=get_timestamp_ms(-10 * 365))
+
+    response = post_long_generation(client, sign_payload(transaction, CHAIN))
+
+    assert get_error(response) == (403, "pro_required")
+
+
 @pytest.mark.parametrize(
     ("algorithm", "key"),
     [("none", None), ("HS256", jwt.Key.load("k" * 32, "HS256")), ("ES256", OTHER_CHAIN[0].jwt_key)],

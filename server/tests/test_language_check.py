@@ -38,6 +38,15 @@ def test_english_slide_in_a_japanese_deck_is_requested_again(client, model):
     assert response.json["slides"][1]["points"][0] == "日々の判断をすでに左右している"
 
 
+def test_english_notes_on_a_japanese_slide_are_requested_again(client, model):
+    slide = build_slide(points=[SENTENCES["ja"]], speakerNotes=SENTENCES["en"])
+    model.enqueue_responses(1, build_completion(slide))
+
+    post_generation(client, language="ja")
+
+    assert model.get_call_counts()[1] == 2
+
+
 def test_english_outline_twice_is_a_model_error(client, model):
     # The scripted model has no German sample, so it answers in English.
     response = post_generation(client, language="de")

@@ -145,6 +145,14 @@ def test_revoked_purchase_is_not_honoured_in_a_later_outage(client, store):
     assert get_error(response) == (503, "unavailable")
 
 
+def test_each_purchase_token_has_its_own_quota(client):
+    for token in ("first-token", "first-token", "second-token"):
+        post_generation(client, {"Authorization": f"PlayStore {token}"})
+
+    deck_counts = query_values(client, "SELECT COUNT(*) FROM reservations GROUP BY quota_key")
+    assert sorted(deck_counts) == [1, 2]
+
+
 def test_purchase_token_is_not_stored(client):
     post_long_generation(client)
 

@@ -17,6 +17,11 @@ const EXTREME_ACCENTS = [
   '#0000FF',
   '#008B00',
 ];
+const PROPERTY_PARAMETERS = {
+  seed: 1,
+  numRuns: 100,
+  examples: EXTREME_ACCENTS.map((hex) => [hex]),
+};
 
 const channelArbitrary = fc.noBias(fc.integer({ min: 0, max: 255 }));
 const accentArbitrary = fc
@@ -69,8 +74,22 @@ it.each(DESIGNS)('gives all text of $style $layout 4.5:1 with any accent', ({ st
     expect(getMinTextContrast(scene)).toBeGreaterThanOrEqual(4.5);
   });
 
-  fc.assert(property, { seed: 1, numRuns: 100, examples: EXTREME_ACCENTS.map((hex) => [hex]) });
+  fc.assert(property, PROPERTY_PARAMETERS);
 });
+
+it.each(DESIGNS.filter(({ layout }) => layout === 'photoSplit'))(
+  'gives the label of a missing photo in $style 4.5:1 with any accent',
+  ({ style, layout }) => {
+    const property = fc.property(accentArbitrary, (accentHex) => {
+      const { label, backgroundHex } = buildScene({ layout }, { style, accentHex }).photo
+        .placeholder;
+
+      expect(colord(label.color.hex).contrast(backgroundHex)).toBeGreaterThanOrEqual(4.5);
+    });
+
+    fc.assert(property, PROPERTY_PARAMETERS);
+  }
+);
 
 it('leaves an accent unchanged that already has enough contrast', () => {
   const { accent, accentText } = buildPalette(STYLE_SPECS.minimal.colors, '#2563EB');

@@ -56,6 +56,13 @@ it("lets short text inherit the layout's size", async () => {
   expect(pptx.findAttributes(SLIDES, 'a:rPr', 'sz')).toEqual([null]);
 });
 
+it("writes a line height of 1.1 em relative to PowerPoint's single spacing of 1.2 em", async () => {
+  const pptx = await exportPackage();
+
+  const [headingSpacing] = pptx.findAttributes(BULLETS_LAYOUT, 'a:spcPct', 'val');
+  expect(headingSpacing).toBe('91667');
+});
+
 it('writes exact line spacing for a script that a system font draws', async () => {
   const pptx = await exportPackage({ slides: [{ layout: 'title', heading: 'पेड़' }] });
 

@@ -96,6 +96,18 @@ describe.each(DECK_STYLES)('%s', (style) => {
   });
 });
 
+it.each([
+  ['a bundled font', '$1,250,000.5', 0.97],
+  ['a system font', '١٢٥ مليون طن', 0.8],
+])('leaves a margin beside a figure in %s', (_, statValue, expectedWidthRatio) => {
+  const scene = buildScene({ layout: 'bigStat', statValue });
+
+  const { fontName, fontSize, frame } = findTextBox(scene, 'statValue');
+  const widthRatio = (measureText(statValue, fontName) * fontSize) / frame.width;
+  expect(widthRatio).toBeLessThanOrEqual(expectedWidthRatio);
+  expect(widthRatio).toBeGreaterThan(expectedWidthRatio - 0.02);
+});
+
 it('fits text that is far over its limit', () => {
   expect(overflowsFrame(buildHeading('Cooler cities '.repeat(100)))).toBe(false);
 });

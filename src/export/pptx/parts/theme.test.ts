@@ -1,8 +1,12 @@
+import { colord } from 'colord';
+
 import { DECK_STYLES } from '@/deck/types';
+import { buildScene, findTextBox } from '@/scene/testing/sceneHelpers';
 
 import { exportPackage } from '../../testing/exportPackage';
 
 const THEME = 'ppt/theme/theme1.xml';
+const BULLETS_LAYOUT = 'ppt/slideLayouts/slideLayout2.xml';
 
 it.each(DECK_STYLES)('derives every accent color of %s from accent1', async (style) => {
   const pptx = await exportPackage({ style, accentHex: '#FACC15' });
@@ -19,6 +23,21 @@ it("stores the presenter's color as accent1, even if shapes take a shade of it",
 
   const [accent] = pptx.findElements(THEME, 'a:accent1');
   expect(accent.firstChild.getAttribute('val')).toBe('FFFFFF');
+});
+
+it.each([
+  ['darkens', 'minimal', '#FACC15'],
+  ['lightens', 'bold', '#1E3A8A'],
+])('%s accent1 to the bullet color of the scene in %s', async (_, style, accentHex) => {
+  const { bullet } = findTextBox(buildScene({}, { style, accentHex }), 'points');
+
+  const pptx = await exportPackage({ style, accentHex });
+
+  const [factor, offset] = ['a:lumMod', 'a:lumOff'].map(
+    (tagName) => (pptx.findAttributes(BULLETS_LAYOUT, tagName, 'val')[0] ?? 0) / 100_000
+  );
+  const lightness = colord(accentHex).toHsl().l * factor + offset * 100;
+  expect(Math.abs(lightness - colord(bullet.color.hex).toHsl().l)).toBeLessThan(1);
 });
 
 it('has no color transform in the master, which LibreOffice would apply twice', async () => {

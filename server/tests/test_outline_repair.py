@@ -104,6 +104,14 @@ def test_outline_array_needs_no_slides_key(generate_slides, output_template):
     assert [slide["heading"] for slide in slides] == [entry["heading"] for entry in entries]
 
 
+def test_outline_nested_in_sections_keeps_every_slide(generate_slides):
+    entries = build_outline(SHORT_LAYOUTS)["slides"]
+
+    slides = generate_slides({"sections": [{"slides": entries[:3]}, {"slides": entries[3:]}]})
+
+    assert [slide["heading"] for slide in slides] == [entry["heading"] for entry in entries]
+
+
 def test_long_heading_is_cut_before_the_word_with_a_split_grapheme(generate_slides):
     expected_heading = " ".join(["Time"] * 16)
     outline = build_outline(SHORT_LAYOUTS)

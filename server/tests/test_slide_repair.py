@@ -126,6 +126,12 @@ def test_long_or_missing_stat_value_is_requested_again(client, model, stat_value
     assert response.json["slides"][position]["statValue"] == "$1.25tn"
 
 
+def test_label_states_a_stat_value_that_is_too_long_twice(generate_slide):
+    slide = generate_slide("bigStat", statValue="$1.25 trillion", statLabel="Spending")
+
+    assert slide["statLabel"] == "$1.25 trillion: Spending"
+
+
 @pytest.mark.parametrize("stat_value", [None, "N/A"])
 def test_stat_value_that_is_missing_twice_becomes_a_blank(generate_slide, stat_value):
     slide = generate_slide("bigStat", statValue=stat_value, statLabel="Growth")

@@ -102,9 +102,12 @@ def parse_outline_draft(output: str) -> OutlineDraft:
     if _is_refusal(answer):
         raise TopicRefusedError
     drafts = _parse_drafts(({"slides": value} for value in find_json_values(answer)), OutlineDraft)
-    return _get_only_draft(
-        [draft for draft in drafts if any(entry.heading for entry in draft.slides)]
-    )
+    outlines = [draft for draft in drafts if any(entry.heading for entry in draft.slides)]
+    entries = [entry for outline in outlines for entry in outline.slides]
+    # Arrays that share one title slide are the sections of one outline.
+    if sum(entry.layout is Layout.TITLE for entry in entries) == 1:
+        return OutlineDraft(slides=entries)
+    return _get_only_draft(outlines)
 
 
 def parse_slide_draft(output: str) -> SlideDraft:

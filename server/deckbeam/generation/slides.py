@@ -72,7 +72,7 @@ def _clean_fields(
         "subheading": _clean_text(draft.subheading, MAX_SUBHEADING_LENGTH),
         "points": _clean_points(draft.points, language),
         "statValue": _clean_stat_value(draft.stat_value),
-        "statLabel": _clean_text(draft.stat_label, MAX_STAT_LABEL_LENGTH),
+        "statLabel": _clean_stat_label(draft.stat_label, draft.stat_value),
         "quoteText": _clean_quote_text(draft.quote_text, quote_author),
         "quoteAuthor": quote_author,
         "photoKeyword": truncate_text(photo_keyword, MAX_PHOTO_KEYWORD_LENGTH),
@@ -95,6 +95,14 @@ def _clean_stat_value(stat_value: str) -> str:
     # A statistic is never a list item, so the dash of "- USD 5m" is its sign.
     signed_value = re.sub(r"^([-+–])\s+", r"\1", stat_value)
     return _clean_text(signed_value, MAX_STAT_VALUE_LENGTH) or _BLANK_STAT_VALUE
+
+
+def _clean_stat_label(stat_label: str, stat_value: str) -> str:
+    plain_label, plain_value = remove_markup(stat_label), remove_markup(stat_value)
+    # A cut statistic is another figure, so the label states it in full.
+    if plain_label and len(plain_value) > MAX_STAT_VALUE_LENGTH:
+        plain_label = f"{plain_value}: {plain_label}"
+    return truncate_with_ellipsis(plain_label, MAX_STAT_LABEL_LENGTH)
 
 
 def _clean_quote_text(quote_text: str, quote_author: str) -> str:

@@ -104,7 +104,7 @@ test('dragging a thumbnail in a scrolled strip moves it by the dragged distance'
 });
 
 test('the strip scrolls while a thumbnail is held at its edge', async ({ editor, page }) => {
-  await editor.startDrag(editor.getThumbnail(2), 180);
+  await editor.startThumbnailDrag(2, 180);
   await expect
     .poll(() =>
       page

@@ -7,6 +7,8 @@ import { createTestServices } from '@/testing/testServices';
 
 import { createApp } from './App';
 
+jest.useFakeTimers();
+
 let services;
 
 beforeEach(async () => {

@@ -4,7 +4,6 @@ import { getDeckRow } from './myDecks';
 /** Slide numbers in the development server's Medium deck. */
 export const SLIDES = { bullets: 2, photo: 3, statistic: 6 };
 
-const DRAG_HOLD_MS = 600;
 const DRAG_STEP_PIXELS = 4;
 
 class EditorDriver {
@@ -82,24 +81,42 @@ class EditorDriver {
     await expect(this.app.getButton(/^Replace photo/)).toBeVisible();
   }
 
-  /** Leaves the mouse button pressed. */
-  async startDrag(locator, distanceX, holdMs = DRAG_HOLD_MS) {
+  /** Presses the mouse button on the centre of `locator`, and returns that position. */
+  async pressElement(locator) {
     await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
     await this.page.mouse.down();
-    await this.page.waitForTimeout(holdMs);
-    await this.page.mouse.move(x + width / 2 + distanceX, y + height / 2, {
-      steps: Math.max(1, Math.abs(distanceX) / DRAG_STEP_PIXELS),
-    });
+    return { x: x + width / 2, y: y + height / 2 };
   }
 
-  async dragElement(locator, distanceX, holdMs = 0) {
-    await this.startDrag(locator, distanceX, holdMs);
+  moveMouse({ x, y }, distanceX) {
+    const steps = Math.max(1, Math.abs(distanceX) / DRAG_STEP_PIXELS);
+    return this.page.mouse.move(x + distanceX, y, { steps });
+  }
+
+  async dragElement(locator, distanceX) {
+    await this.moveMouse(await this.pressElement(locator), distanceX);
     await this.page.mouse.up();
   }
 
-  dragThumbnail(slideNumber, distanceX) {
-    return this.dragElement(this.getThumbnail(slideNumber), distanceX, DRAG_HOLD_MS);
+  /** Holds the thumbnail until it is enlarged, moves it, and leaves the mouse button pressed. */
+  async startThumbnailDrag(slideNumber, distanceX) {
+    const thumbnail = this.getThumbnail(slideNumber);
+    let position;
+    // A strip that is still scrolling to the selected slide cancels the long press.
+    await expect(async () => {
+      await this.page.mouse.up();
+      position = await this.pressElement(thumbnail);
+      await expect(thumbnail.locator('..')).toHaveCSS('transform', /^matrix\(1\.06/, {
+        timeout: 5000,
+      });
+    }).toPass();
+    await this.moveMouse(position, distanceX);
+  }
+
+  async dragThumbnail(slideNumber, distanceX) {
+    await this.startThumbnailDrag(slideNumber, distanceX);
+    await this.page.mouse.up();
   }
 
   async openDeck(title = 'Quarterly sales review') {

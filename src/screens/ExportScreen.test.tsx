@@ -4,6 +4,8 @@ import { strFromU8, unzipSync } from 'fflate';
 import { changeText, pressButton, renderApp } from '@/testing/renderApp';
 import { createTestServices } from '@/testing/testServices';
 
+jest.useFakeTimers();
+
 let exportFiles;
 
 beforeEach(async () => {

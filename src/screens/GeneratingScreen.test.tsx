@@ -18,6 +18,8 @@ const SECTIONS = [
   { title: 'Eruption', slides: OUTLINE_SLIDES.slice(6) },
 ];
 
+jest.useFakeTimers();
+
 let services;
 let pendingRequests;
 

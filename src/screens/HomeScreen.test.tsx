@@ -3,6 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { changeText, pressButton, pressControl, renderApp } from '@/testing/renderApp';
 import { createTestServices } from '@/testing/testServices';
 
+jest.useFakeTimers();
+
 async function renderHome(options) {
   const services = await createTestServices(options);
   await renderApp(services);

@@ -1,11 +1,12 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { GuardedPressable } from '@/components/ui/GuardedPressable';
 import { SearchField } from '@/components/ui/SearchField';
 import { searchLanguages } from '@/deck/languageMatching';
 import { LANGUAGES, type LanguageCode } from '@/deck/languages';
@@ -36,7 +37,7 @@ export function LanguageList({ selectedLanguage, onSelect }: Props): ReactElemen
           const { englishName, nativeName } = LANGUAGES[language];
           const isSelected = language === selectedLanguage;
           return (
-            <Pressable
+            <GuardedPressable
               key={language}
               role="radio"
               aria-label={englishName}
@@ -54,7 +55,7 @@ export function LanguageList({ selectedLanguage, onSelect }: Props): ReactElemen
                 </AppText>
               </View>
               {isSelected && <Check size={20} color={colors.icon} />}
-            </Pressable>
+            </GuardedPressable>
           );
         })}
         {languages.length === 0 && (

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/theme';
 
 import { AppText } from './AppText';
+import { GuardedPressable } from './GuardedPressable';
 
 interface Props {
   icon: LucideIcon;
@@ -50,14 +51,14 @@ export function ListRow({
 
   if (!onPress) return content;
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={value ? `${label}, ${value}` : label}
       accessibilityHint={description}
       onPress={() => onPress()}
       style={({ pressed }) => pressed && styles.pressed}>
       {content}
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -8,7 +8,9 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+import { GuardedPressable } from './GuardedPressable';
+
+const AnimatedPressable = Animated.createAnimatedComponent(GuardedPressable);
 
 const SPRING_CONFIG = { damping: 22, stiffness: 420, mass: 0.6 };
 const PRESSED_SCALE = 0.96;

@@ -18,6 +18,13 @@ it.each(['Shown in [12]', 'Their [sic] plan', 'Plant […] trees', 'An empty lis
   }
 );
 
+it.each([
+  ['bigStat', '00%'],
+  ['quote', 'Add a quote'],
+])('lists an empty %s slide as a blank', (layout, excerpt) => {
+  expect(listFindings(buildSlide({ layout }))).toEqual([{ type: 'blank', excerpt }]);
+});
+
 it('ignores fields that the layout hides', () => {
   const slide = buildSlide({
     layout: 'title',

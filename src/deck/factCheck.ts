@@ -1,8 +1,15 @@
-import { getFieldTexts, listEditableFields } from './slideText';
-import type { ClaimType, Slide } from './types';
+import { FIELD_PROMPTS } from './fieldPrompts';
+import { getFieldTexts, listEditableFields, type SlideField } from './slideText';
+import type { ClaimType, Slide, SlideLayout } from './types';
 
 /** Matches "[00]%" and "[customer name]", but not the citation "[3]", "[sic]" or "[…]". */
 const BLANK_PATTERN = /[[［](?!(?:[1-9]\d*|sic|…|\.{3})[\]］])[^[\]［］\n]+[\]］][%％٪]?/g;
+
+/** The editor shows a prompt in an empty field, but the audience would see nothing there. */
+const MAIN_FIELDS: Partial<Record<SlideLayout, SlideField>> = {
+  bigStat: 'statValue',
+  quote: 'quoteText',
+};
 
 /** Something on a slide that the presenter should look at before the talk. */
 export interface Finding {
@@ -39,6 +46,8 @@ function collectFindings(slide: Slide): Finding[] {
   const blanks = listEditableFields(slide.layout)
     .flatMap((field) => getFieldTexts(slide, field))
     .flatMap(findBlanks);
+  const mainField = MAIN_FIELDS[slide.layout];
+  if (mainField && !slide[mainField]) blanks.push(FIELD_PROMPTS[mainField]);
   if (blanks.length > 0) findings.push({ type: 'blank', excerpt: [...new Set(blanks)].join(', ') });
 
   if (slide.layout === 'photoSplit' && !slide.photoUri) {

@@ -35,13 +35,27 @@ it.each([
   '- One\n\n* Two\n',
   '1. One\n2) Two',
   '\uF0B7\tOne\v\uF0B7\tTwo',
+  'o\tOne\r\n\uF0A7\tTwo',
+  '➢ One\n✓ Two',
+  '١. One\n٢. Two',
+  '1、One\n2、Two',
+  '(1) One\n(2) Two',
+  'a) One\nb) Two',
   '・One\u2028・Two',
 ])('splits pasted %j into points without markers', (text) => {
   expect(editPoint([''], 0, text).points).toEqual(['One', 'Two']);
 });
 
-it('removes the marker of one pasted list item', () => {
-  expect(editPoint([''], 0, '• One').points).toEqual(['One']);
+it('retains the initials in pasted names', () => {
+  expect(editPoint([''], 0, 'A. Turing\nB. Liskov').points).toEqual(['A. Turing', 'B. Liskov']);
+});
+
+it('retains a marker that is typed before existing text', () => {
+  expect(editPoint(['-Shade'], 0, '- Shade').points).toEqual(['- Shade']);
+});
+
+it.each(['', 'Selected text'])('removes the marker of one list item pasted over %j', (point) => {
+  expect(editPoint([point], 0, '• One').points).toEqual(['One']);
 });
 
 it('starts a new point for a list pasted after existing text', () => {

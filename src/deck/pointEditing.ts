@@ -1,9 +1,6 @@
 import { MAX_POINT_COUNT } from './limits';
+import { removeBulletMarker, removeListMarkers } from './listMarkers';
 import { sanitizeText } from './text';
-
-// U+F0B7 is the Symbol-font bullet that Word copies.
-const BULLET_PATTERN = /^\s*(?:[•◦▪‣·●○■・\uF0B7]\s*|[-–—*]\s+)/;
-const NUMBER_PATTERN = /^\s*\d{1,2}[.)]\s+/;
 
 interface PointEdit {
   points: string[];
@@ -30,14 +27,6 @@ function findInsertion(previousText: string, text: string): Insertion {
     }
   }
   return { prefix: '', insertedText: text, suffix: '' };
-}
-
-function removeListMarkers(lines: string[]): string[] {
-  // A single number, as in "3. Quartal", is content.
-  const isNumbered = lines.filter((line) => NUMBER_PATTERN.test(line)).length > 1;
-  return lines.map((line) =>
-    (isNumbered ? line.replace(NUMBER_PATTERN, '') : line).replace(BULLET_PATTERN, '')
-  );
 }
 
 function hasText(line: string): boolean {
@@ -80,6 +69,13 @@ function pasteLines(points: string[], index: number, insertion: Insertion): Poin
   };
 }
 
+/** A marker that arrives together with new text was pasted. One that is typed is retained. */
+function isPastedListItem(previousText: string, text: string): boolean {
+  const content = removeBulletMarker(text);
+  const hadMarker = removeBulletMarker(previousText) !== previousText;
+  return content !== text && !hadMarker && !previousText.includes(content);
+}
+
 /** Applies the new `inputText` of the point at `index`: typing, Return or a paste. */
 export function editPoint(points: string[], index: number, inputText: string): PointEdit {
   const previousText = points[index];
@@ -92,9 +88,7 @@ export function editPoint(points: string[], index: number, inputText: string): P
     previousText.slice(lines[0].length).endsWith(lines[1]);
   if (isReturn) return splitPoint(points, index, lines);
 
-  const isPastedListItem =
-    previousText === '' && BULLET_PATTERN.test(text) && hasText(text.replace(BULLET_PATTERN, ''));
-  if (lines.length > 1 || isPastedListItem) {
+  if (lines.length > 1 || isPastedListItem(previousText, text)) {
     return pasteLines(points, index, findInsertion(previousText, text));
   }
   return { points: replacePoint(points, index, [inputText]), caret: null, overflow: null };

@@ -21,7 +21,7 @@ it.each([
 
 it.each([
   ['statValue', '31%', ['quote']],
-  ['statLabel', 'of streets', ['quote']],
+  ['statLabel', 'of streets', ['statistic', 'quote']],
   ['quoteText', 'Plant', ['statistic']],
   ['quoteAuthor', 'Ann', ['statistic']],
   ['heading', 'Shade', ['statistic', 'quote']],

@@ -25,7 +25,6 @@ export const LAYOUT_FIELDS: Record<SlideLayout, SlideField[]> = {
 
 const FIELD_CLAIMS: Partial<Record<SlideField, ClaimType>> = {
   statValue: 'statistic',
-  statLabel: 'statistic',
   quoteText: 'quote',
   quoteAuthor: 'quote',
 };

@@ -36,6 +36,7 @@ export const EditorHeader = memo(function EditorHeader(): ReactElement {
   }
 
   function closeEditor(): void {
+    textStore.getState().stopEditing();
     // The second tap of a double tap arrives while the screen is sliding away.
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -7,6 +7,7 @@ import {
   getTargetKey,
   listEditableFields,
   setFieldTexts,
+  type SlideField,
   type TextTarget,
 } from '@/deck/slideText';
 import { normalizeLine, sanitizeText } from '@/deck/text';
@@ -24,6 +25,10 @@ const OVERFLOW_MESSAGES = {
   newPoint: `${POINT_LIMIT_MESSAGE}.`,
   pastedLines: `${POINT_LIMIT_MESSAGE}, so the rest didn't fit.`,
 };
+
+function describeTruncation(field: SlideField): string {
+  return `Shortened to ${getFieldLimit(field)} characters.`;
+}
 
 export interface TextState {
   /** The text that is being edited. Null outside inline editing. */
@@ -63,9 +68,7 @@ export function createTextStore(
       if (!target) return readDraft();
 
       const truncatedDraft = truncateDraftField(draft, target.field);
-      if (truncatedDraft !== draft) {
-        showToast(`Shortened to ${getFieldLimit(target.field)} characters.`);
-      }
+      if (truncatedDraft !== draft) showToast(describeTruncation(target.field));
       return truncatedDraft;
     }
 
@@ -86,7 +89,13 @@ export function createTextStore(
       const target: TextTarget = { field: 'points', index: caret?.pointIndex ?? index };
       commitTexts(target, points);
       if (caret) get().requestFocus(target, caret.offset);
-      if (overflow) showToast(OVERFLOW_MESSAGES[overflow]);
+      if (!overflow) return;
+
+      // This toast replaces the one with which requestFocus reports a truncation.
+      const isTruncated = get().draft.points !== points;
+      showToast(
+        OVERFLOW_MESSAGES[overflow] + (isTruncated ? ` ${describeTruncation('points')}` : '')
+      );
     }
 
     function changeLine(target: TextTarget, text: string): void {

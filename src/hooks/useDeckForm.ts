@@ -4,8 +4,9 @@ import { Keyboard } from 'react-native';
 import { convertTopicToTitle, createPendingDeck, createTopicSlide } from '@/deck/generatedDeck';
 import type { LanguageCode } from '@/deck/languages';
 import { isProLength } from '@/deck/quota';
-import type { DeckAppearance, DeckLength, DeckStyle, SlideContent } from '@/deck/types';
+import type { Deck, DeckAppearance, DeckLength, DeckStyle, SlideContent } from '@/deck/types';
 import { createInitialJob } from '@/store/generationJobs';
+import type { GenerationState } from '@/store/generationStore';
 import { DEFAULT_ACCENT_HEX } from '@/theme';
 import { topicSchema } from '@/validation/inputSchemas';
 
@@ -46,6 +47,11 @@ function useStateWithDefault<Value>(defaultValue: Value): [Value, (value: Value)
     setValue(defaultValue);
   }
   return [value, setValue];
+}
+
+function findFailedDeckId({ status, job }: GenerationState, topic: string): string | null {
+  const isMatch = status === 'failed' && job?.deck.topic === topic && !job.isRegeneration;
+  return isMatch ? job.deck.id : null;
 }
 
 export function useDeckForm(): DeckForm {
@@ -93,7 +99,10 @@ export function useDeckForm(): DeckForm {
     Keyboard.dismiss();
     const options = { topic, language, style, length, accentHex };
     const deck = createPendingDeck(options, services.createId(), new Date());
-    startGeneration(createInitialJob(deck, deckRepository));
+    const failedDeckId = findFailedDeckId(generationStore.getState(), topic);
+    // Repeating a topic that has just failed continues that deck instead of listing a second one.
+    const jobDeck: Deck = failedDeckId ? { ...deck, id: failedDeckId, status: 'failed' } : deck;
+    startGeneration(createInitialJob(jobDeck, deckRepository));
   }
 
   return {

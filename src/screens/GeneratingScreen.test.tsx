@@ -180,6 +180,16 @@ describe('failure', () => {
     expect(await queryStoredDecks()).toEqual([{ status: 'ready', slideCount: 10 }]);
   });
 
+  it('completes the same deck when its topic is generated again from Home', async () => {
+    await rejectRequest('server');
+    await pressButton('Back');
+
+    await pressButton('Generate');
+    await resolveRequest();
+
+    expect(await queryStoredDecks()).toEqual([{ status: 'ready', slideCount: 10 }]);
+  });
+
   it('retries a failed write without a second request', async () => {
     await failNextTransaction(services);
     await resolveRequest();

@@ -12,6 +12,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 
 export function GeneratingScreen({ navigation }: RootScreenProps<'Generating'>): ReactElement {
   const { job, failure, sections, visibleSlides, canCancel, retryJob } = useGeneration();
+  const needsNewTopic = failure === 'topicRefused';
 
   return (
     <Screen>
@@ -20,8 +21,17 @@ export function GeneratingScreen({ navigation }: RootScreenProps<'Generating'>):
         <>
           <GenerationFailureMessage failure={failure} isRegeneration={job.isRegeneration} />
           <ActionBar>
-            <Button label="Retry" icon={RefreshCw} onPress={retryJob} />
-            <Button variant="secondary" label="Back" onPress={navigation.goBack} />
+            <Button
+              variant={needsNewTopic ? 'secondary' : 'primary'}
+              label="Retry"
+              icon={RefreshCw}
+              onPress={retryJob}
+            />
+            <Button
+              variant={needsNewTopic ? 'primary' : 'secondary'}
+              label="Back"
+              onPress={navigation.goBack}
+            />
           </ActionBar>
         </>
       )}

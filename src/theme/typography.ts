@@ -35,5 +35,7 @@ export type TextVariant = keyof typeof textVariants;
 
 /** App text follows the system font scale up to this factor (WCAG 1.4.4). */
 export const MAX_FONT_SCALE = 2;
+/** The limit for buttons, banners and other text that takes its space from scrolling content. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;
 /** The limit for text in fixed-width cells, such as tab labels and captions under thumbnails. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;

@@ -14,7 +14,7 @@ export function EditorDialogs(): ReactElement | null {
   const showToast = useToastStore((state) => state.showToast);
   const { panel, closePanel, submitPanel } = usePanelStore((state) => state);
   const { step, cancelPhoto } = usePhotoStore((state) => state);
-  const { title, topic } = useDocumentStore((state) => state.document.deck);
+  const title = useDocumentStore((state) => state.document.deck.title);
   const setDeckField = useDocumentStore((state) => state.setDeckField);
   const deleteSlide = useDocumentStore((state) => state.deleteSlide);
   const { regenerateDeck } = useEditorNavigation();
@@ -52,7 +52,7 @@ export function EditorDialogs(): ReactElement | null {
         <Dialog
           icon={RefreshCw}
           title="Replace all slides?"
-          message={`This writes new slides about “${topic}” and uses one of today's generations. You can undo it.`}
+          message="This writes new slides from your original topic and uses one of today's generations. You can undo it."
           confirmLabel="Replace"
           onConfirm={() => submitPanel(regenerateDeck)}
           onCancel={closePanel}

@@ -9,7 +9,7 @@ import { canAddPoint } from '@/deck/slideText';
 import { useDocumentStore, usePanelStore, useTextStore } from '@/hooks/editor/useEditorStores';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getCurrentSlide } from '@/store/editor/documentStore';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/theme';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/theme';
 
 export function SlideCaption(): ReactElement {
   const position = useDocumentStore(
@@ -24,8 +24,13 @@ export function SlideCaption(): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.caption}>
-        <AppText variant="strongCaption">{position}</AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="strongCaption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {position}
+        </AppText>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          color="secondaryText">
           Tap any text to edit
         </AppText>
       </View>

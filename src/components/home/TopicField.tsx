@@ -8,6 +8,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { TextField } from '@/components/ui/TextField';
 import { TEXT_LIMITS } from '@/deck/limits';
 import { normalizeLine } from '@/deck/text';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/theme';
 
 const EXAMPLE_TOPICS = [
@@ -17,9 +18,6 @@ const EXAMPLE_TOPICS = [
   'Why sleep matters',
   'A workshop on giving feedback',
 ];
-
-/** Below this window height, a third line would push the preview behind the keyboard. */
-const TALL_WINDOW_HEIGHT = 760;
 
 interface ExampleTopicsProps {
   onSelect: (topic: string) => void;
@@ -47,7 +45,9 @@ interface Props {
 }
 
 export function TopicField({ text, errorMessage, onChangeText }: Props): ReactElement {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  // On a short screen, a third line would push the preview behind the keyboard.
+  const maxLineCount = useIsShortScreen() ? 2 : 3;
   const isEmpty = text === '';
 
   // The examples and the error share one row, so the preview moves once: when the topic is valid.
@@ -60,7 +60,7 @@ export function TopicField({ text, errorMessage, onChangeText }: Props): ReactEl
         label="Topic"
         placeholder="What is your talk about?"
         value={text}
-        maxLineCount={windowHeight < TALL_WINDOW_HEIGHT ? 2 : 3}
+        maxLineCount={maxLineCount}
         onChangeText={onChangeText}>
         {!isEmpty && <CharacterCounter text={normalizeLine(text)} maxLength={TEXT_LIMITS.topic} />}
       </TextField>

@@ -16,7 +16,7 @@ import { SlideView } from '@/components/slide/SlideView';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import type { DeckDocument } from '@/deck/types';
-import { useAppContainer } from '@/hooks/useAppContainer';
+import { usePhotoSourceUri } from '@/hooks/usePhotoSourceUri';
 import { buildSlideScene } from '@/scene/buildSlideScene';
 import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
 import { colors, SCREEN_MARGIN } from '@/theme';
@@ -36,13 +36,12 @@ interface Props {
 
 /** The slide alone, as large as the window allows in either orientation. */
 export function FullScreenSlide({ deckDocument, slideIndex, onStep, onExit }: Props): ReactElement {
-  const { photoFiles } = useAppContainer().services;
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const hintOpacity = useSharedValue(1);
 
   const scene = buildSlideScene(deckDocument.slides[slideIndex], deckDocument.deck, slideIndex + 1);
-  const photoUri = scene.photo?.uri;
+  const photoSourceUri = usePhotoSourceUri(scene);
   const safeWidth = width - 2 * Math.max(insets.left, insets.right);
   const slideWidth = Math.min(safeWidth, (height * SLIDE_WIDTH) / SLIDE_HEIGHT);
 
@@ -65,11 +64,7 @@ export function FullScreenSlide({ deckDocument, slideIndex, onStep, onExit }: Pr
         width={width}
         onStep={onStep}
         style={styles.stepper}>
-        <SlideView
-          scene={scene}
-          width={slideWidth}
-          photoSourceUri={photoUri ? photoFiles.resolveUri(photoUri) : undefined}
-        />
+        <SlideView isPresenting scene={scene} width={slideWidth} photoSourceUri={photoSourceUri} />
       </SlideStepper>
       <Animated.View
         aria-hidden

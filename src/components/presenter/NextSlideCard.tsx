@@ -33,6 +33,7 @@ export function NextSlideCard({
     <Card style={styles.card}>
       {nextSlide ? (
         <SlidePreview
+          isPresenting
           slide={nextSlide}
           slideNumber={nextIndex + 1}
           appearance={deck}

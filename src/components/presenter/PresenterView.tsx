@@ -47,6 +47,7 @@ export function PresenterView({ deckDocument, slideIndex, onStep }: Props): Reac
         width={slideWidth}
         onStep={onStep}>
         <SlidePreview
+          isPresenting
           variant="large"
           slide={slide}
           slideNumber={slideNumber}
@@ -74,23 +75,23 @@ export function PresenterView({ deckDocument, slideIndex, onStep }: Props): Reac
           nextIndex={slideIndex + 1}
           thumbnailWidth={Math.round(slideWidth * NEXT_SLIDE_WIDTH_RATIO)}
         />
-      </ActionBar>
-      <ActionBar direction="row">
-        <Button
-          variant="secondary"
-          label="Previous"
-          icon={ChevronLeft}
-          disabled={slideIndex === 0}
-          onPress={() => onStep(-1)}
-          style={styles.fill}
-        />
-        <Button
-          label="Next"
-          icon={ChevronRight}
-          disabled={slideNumber === slides.length}
-          onPress={() => onStep(1)}
-          style={styles.fill}
-        />
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            label="Previous"
+            icon={ChevronLeft}
+            disabled={slideIndex === 0}
+            onPress={() => onStep(-1)}
+            style={styles.fill}
+          />
+          <Button
+            label="Next"
+            icon={ChevronRight}
+            disabled={slideNumber === slides.length}
+            onPress={() => onStep(1)}
+            style={styles.fill}
+          />
+        </View>
       </ActionBar>
     </>
   );
@@ -104,5 +105,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 10,
   },
+  buttons: { flexDirection: 'row', gap: 10 },
   fill: { flex: 1 },
 });

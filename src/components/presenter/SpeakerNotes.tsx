@@ -1,4 +1,3 @@
-import { colord } from 'colord';
 import { LinearGradient } from 'expo-linear-gradient';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
@@ -7,10 +6,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { DeckText } from '@/components/decks/DeckText';
 import { AppText } from '@/components/ui/AppText';
 import type { LanguageCode } from '@/deck/languages';
-import { colors, SCREEN_MARGIN } from '@/theme';
+import { colors, gradients, MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme';
 
 const FADE_HEIGHT = 28;
-const FADE_COLORS = [colord(colors.background).alpha(0).toRgbString(), colors.background] as const;
 
 interface Props {
   notes: string | null;
@@ -38,10 +36,16 @@ export function SpeakerNotes({ notes, language }: Props): ReactElement {
         indicatorStyle="white"
         contentContainerStyle={[styles.content, styles.notesContent]}>
         {paragraphs.map((paragraph, index) => (
-          <DeckText key={index} variant="largeBody" text={paragraph} language={language} />
+          <DeckText
+            key={index}
+            variant="largeBody"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            text={paragraph}
+            language={language}
+          />
         ))}
       </ScrollView>
-      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+      <LinearGradient colors={gradients.scrollEdge} style={styles.fade} />
     </View>
   );
 }

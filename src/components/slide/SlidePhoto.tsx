@@ -12,9 +12,10 @@ interface Props {
   photo: ScenePhoto;
   scale: number;
   sourceUri?: string;
+  isPresenting: boolean;
 }
 
-export function SlidePhoto({ photo, scale, sourceUri }: Props): ReactElement {
+export function SlidePhoto({ photo, scale, sourceUri, isPresenting }: Props): ReactElement {
   const { backgroundHex, iconFrame, iconHex, label } = photo.placeholder;
   const frameStyle = {
     ...getFrameStyle(photo.frame, scale),
@@ -35,6 +36,8 @@ export function SlidePhoto({ photo, scale, sourceUri }: Props): ReactElement {
       </View>
     );
   }
+
+  if (isPresenting) return <View style={[frameStyle, { backgroundColor: photo.blockColor.hex }]} />;
 
   return (
     <>

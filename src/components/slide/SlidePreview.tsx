@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DeckAppearance } from '@/deck/types';
-import { useAppContainer } from '@/hooks/useAppContainer';
+import { usePhotoSourceUri } from '@/hooks/usePhotoSourceUri';
 import { buildSlideScene } from '@/scene/buildSlideScene';
 import type { SceneSlide } from '@/scene/types';
 import { boxShadows, colors, radii } from '@/theme';
@@ -16,6 +16,7 @@ interface Props {
   slideNumber?: number;
   /** `large` has rounder corners and a glow. Screen readers skip a `thumbnail`. */
   variant?: 'large' | 'thumbnail';
+  isPresenting?: boolean;
 }
 
 /** A read-only slide with rounded corners and an outline. */
@@ -25,13 +26,13 @@ export const SlidePreview = memo(function SlidePreview({
   width,
   slideNumber = 1,
   variant = 'thumbnail',
+  isPresenting,
 }: Props): ReactElement {
-  const { photoFiles } = useAppContainer().services;
   const scene = useMemo(
     () => buildSlideScene(slide, { title, language, style, accentHex }, slideNumber),
     [slide, title, language, style, accentHex, slideNumber]
   );
-  const photoUri = scene.photo?.uri;
+  const photoSourceUri = usePhotoSourceUri(scene);
   const isLarge = variant === 'large';
   const corners = { borderRadius: isLarge ? radii.slide : radii.thumbnail };
 
@@ -40,8 +41,9 @@ export const SlidePreview = memo(function SlidePreview({
       <View style={[styles.clip, corners]}>
         <SlideView
           scene={scene}
+          isPresenting={isPresenting}
           width={width}
-          photoSourceUri={photoUri ? photoFiles.resolveUri(photoUri) : undefined}
+          photoSourceUri={photoSourceUri}
         />
       </View>
       <View style={[styles.outline, corners]} />

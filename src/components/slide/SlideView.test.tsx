@@ -44,6 +44,14 @@ it('labels the photo placeholder with the keyword', () => {
   expect(screen.getByText('street')).toBeOnTheScreen();
 });
 
+it('hides the photo keyword from the audience', () => {
+  const scene = buildScene({ layout: 'photoSplit', photoKeyword: 'street' });
+
+  render(<SlideView scene={scene} width={360} isPresenting />);
+
+  expect(screen.queryByText('street')).toBeNull();
+});
+
 it('draws the photo instead of the placeholder', () => {
   const scene = buildScene({ layout: 'photoSplit', photoKeyword: 'street' });
 

@@ -15,6 +15,8 @@ interface Props {
   photoSourceUri?: string;
   /** The text box to omit while the editor overlays its inputs. */
   hiddenField?: TextField;
+  /** Draws a missing photo as the accent block of an export, instead of the placeholder. */
+  isPresenting?: boolean;
 }
 
 export const SlideView = memo(function SlideView({
@@ -22,6 +24,7 @@ export const SlideView = memo(function SlideView({
   width,
   photoSourceUri,
   hiddenField,
+  isPresenting = false,
 }: Props): ReactElement {
   const scale = width / SLIDE_WIDTH;
   // At a fractional height, the background would show below a shape that reaches the edge.
@@ -37,7 +40,14 @@ export const SlideView = memo(function SlideView({
       {scene.shapes.map((shape, index) => (
         <SlideShape key={index} shape={shape} scale={scale} />
       ))}
-      {scene.photo && <SlidePhoto photo={scene.photo} scale={scale} sourceUri={photoSourceUri} />}
+      {scene.photo && (
+        <SlidePhoto
+          photo={scene.photo}
+          scale={scale}
+          sourceUri={photoSourceUri}
+          isPresenting={isPresenting}
+        />
+      )}
       {textBoxes.map((textBox) => (
         <SlideText key={textBox.field} text={textBox} scale={scale} />
       ))}

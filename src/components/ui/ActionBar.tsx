@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { gradients, SCREEN_MARGIN } from '@/theme';
 
 interface Props {
-  direction?: 'column' | 'row';
   children: ReactNode;
 }
 
 /** The buttons at the bottom of a screen, below its scrolling content. */
-export function ActionBar({ direction = 'column', children }: Props): ReactElement {
+export function ActionBar({ children }: Props): ReactElement {
   return (
-    <View style={[styles.bar, { flexDirection: direction }]}>
+    <View style={styles.bar}>
       <LinearGradient colors={gradients.scrollEdge} style={styles.scrollEdge} />
       {children}
     </View>

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { colors, radii, tones, type Tone } from '@/theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 
@@ -22,7 +22,11 @@ export function Banner({ icon: Icon, tone, message, children }: Props): ReactEle
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: fill, borderColor: border }]}>
       <Icon size={18} color={colors[color]} />
-      <AppText variant="caption" color={color} style={styles.message}>
+      <AppText
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.message}>
         {message}
       </AppText>
       {children}

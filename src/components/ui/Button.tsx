@@ -3,12 +3,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { boxShadows, colors, gradients, radii, tones } from '@/theme';
+import { boxShadows, colors, gradients, MAX_CONTROL_FONT_SCALE, radii, tones } from '@/theme';
 
 import { AppText } from './AppText';
 import { SpringPressable } from './SpringPressable';
-
-const MAX_LABEL_FONT_SCALE = 1.5;
 
 interface Props {
   label: string;
@@ -55,7 +53,7 @@ export function Button({
           variant="button"
           color={contentColor}
           align="center"
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.label}>
           {label}
         </AppText>

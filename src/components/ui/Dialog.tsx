@@ -59,25 +59,27 @@ export function Dialog({
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.backdrop}>
         <KeyboardAvoidingView behavior="padding" style={styles.keyboardAvoider}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-            contentContainerStyle={styles.scrollContent}>
+          <View style={[styles.safeArea, { marginTop: insets.top, marginBottom: insets.bottom }]}>
             <View collapsable={false} style={styles.dialog} onAccessibilityEscape={onCancel}>
-              {icon && (
-                <View style={styles.icon}>
-                  <IconTile icon={icon} tone={tone} size="large" />
-                </View>
-              )}
-              <AppText role="heading" variant="title" align="center">
-                {title}
-              </AppText>
-              {message !== undefined && (
-                <AppText color="secondaryText" align="center">
-                  {message}
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}>
+                {icon && (
+                  <View style={styles.icon}>
+                    <IconTile icon={icon} tone={tone} size="large" />
+                  </View>
+                )}
+                <AppText role="heading" variant="title" align="center">
+                  {title}
                 </AppText>
-              )}
-              {children}
+                {message !== undefined && (
+                  <AppText color="secondaryText" align="center">
+                    {message}
+                  </AppText>
+                )}
+                {children}
+              </ScrollView>{' '}
               <View style={styles.buttons}>
                 <Button
                   variant="secondary"
@@ -94,7 +96,7 @@ export function Dialog({
                 />
               </View>
             </View>
-          </ScrollView>
+          </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
@@ -104,19 +106,19 @@ export function Dialog({
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   keyboardAvoider: { flex: 1 },
-  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
+  safeArea: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
   dialog: {
     width: '100%',
     maxWidth: 380,
-    gap: 12,
-    padding: 20,
+    flexShrink: 1,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.sheet,
     boxShadow: boxShadows.overlay,
   },
+  content: { gap: 12, padding: 20, paddingBottom: 12 },
   icon: { alignItems: 'center', paddingVertical: 4 },
-  buttons: { flexDirection: 'row', gap: 10, marginTop: 8 },
+  buttons: { flexDirection: 'row', gap: 10, padding: 20, paddingTop: 8 },
   button: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSheetStore } from '@/hooks/useAppContainer';
@@ -17,6 +18,8 @@ import { AppText } from './AppText';
 import { TextButton } from './TextButton';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+/** The default spring settles long after the sheet has left, while the backdrop still takes taps. */
+const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 function renderBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
   return (
@@ -75,6 +78,11 @@ export function Sheet({
     else modalRef.current?.dismiss();
   }, [isVisible]);
 
+  // present() mounts the sheet a frame later, and a dismiss() in between is lost.
+  function handleChange(snapIndex: number): void {
+    if (snapIndex >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
+  }
+
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -113,6 +121,8 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={renderBackground}
       handleComponent={renderHandle}
+      animationConfigs={ANIMATION_CONFIG}
+      onChange={handleChange}
       onDismiss={handleDismiss}>
       {isFullHeight ? (
         content

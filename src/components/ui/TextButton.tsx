@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme';
 
 import { AppText } from './AppText';
 import { SpringPressable } from './SpringPressable';
@@ -25,6 +25,7 @@ export function TextButton({ label, onPress, variant = 'action' }: Props): React
         variant={isLink ? 'caption' : 'button'}
         color={isLink ? 'secondaryText' : 'icon'}
         align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={isLink && styles.link}>
         {label}
       </AppText>

@@ -52,7 +52,8 @@ export function TextField({
       <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.inputArea}>
         {/* This invisible copy sets the height, in whole lines at any system font scale. */}
         <AppText aria-hidden variant="input" numberOfLines={maxLineCount} style={styles.sizer}>
-          {isMultiline && value ? `${value}\u00A0` : '\u00A0'}
+          {isMultiline && (value || inputProps.placeholder)}
+          {'\u00A0'}
         </AppText>
         <TextInput
           ref={inputRef}

@@ -13,9 +13,10 @@ import { boxShadows, colors, radii } from '@/theme';
 import { Banner } from './Banner';
 
 const TOAST_DURATION_MS = 4000;
+const HEADER_HEIGHT = 60;
 const TOAST_ICONS = { info: Info, success: CircleCheck, danger: CircleAlert };
 
-/** Shows the current toast at the top of the screen, where the keyboard cannot cover it. */
+/** Shows the current toast below the header's buttons, where the keyboard cannot cover it. */
 export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const width = useContentWidth();
@@ -33,7 +34,7 @@ export function ToastHost(): ReactElement | null {
     <Animated.View
       entering={FadeIn}
       exiting={FadeOut}
-      style={[styles.toast, { top: insets.top + 8, width }]}>
+      style={[styles.toast, { top: insets.top + HEADER_HEIGHT, width }]}>
       <Banner icon={TOAST_ICONS[toast.tone]} tone={toast.tone} message={toast.message} />
     </Animated.View>
   );

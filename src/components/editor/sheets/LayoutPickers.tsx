@@ -7,8 +7,8 @@ import { fillEmptyFields } from '@/deck/fieldPrompts';
 import { createSlideContent } from '@/deck/slideContent';
 import { SLIDE_LAYOUTS, type Slide, type SlideLayout } from '@/deck/types';
 import { useDocumentStore, usePanelStore } from '@/hooks/editor/useEditorStores';
-import { useIsShortScreen } from '@/hooks/editor/useIsShortScreen';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { getCurrentSlide } from '@/store/editor/documentStore';
 
 const GAP = 12;

@@ -5,7 +5,7 @@ import { StylePicker } from '@/components/pickers/StylePicker';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { fillEmptyFields } from '@/deck/fieldPrompts';
 import { useDocumentStore } from '@/hooks/editor/useEditorStores';
-import { useIsShortScreen } from '@/hooks/editor/useIsShortScreen';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { getCurrentSlide } from '@/store/editor/documentStore';
 
 export function ThemePicker(): ReactElement {

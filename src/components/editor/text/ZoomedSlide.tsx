@@ -8,8 +8,8 @@ import { useCurrentScenes } from '@/hooks/editor/useCurrentScenes';
 import type { InputRegistry } from '@/hooks/editor/useDraftInput';
 import { useTextStore } from '@/hooks/editor/useEditorStores';
 import { useZoomAnimation } from '@/hooks/editor/useZoomAnimation';
-import { useAppContainer } from '@/hooks/useAppContainer';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { usePhotoSourceUri } from '@/hooks/usePhotoSourceUri';
 import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
 import { boxShadows, SCREEN_MARGIN } from '@/theme';
 
@@ -24,9 +24,9 @@ interface Props {
 
 /** Draws the current slide so large that the text box of `target` fills the screen's width. */
 export function ZoomedSlide({ target, inputs }: Props): ReactElement {
-  const { photoFiles } = useAppContainer().services;
   const scenes = useCurrentScenes();
   const { scene } = scenes;
+  const photoSourceUri = usePhotoSourceUri(scene);
   const { draft, requestFocus, stopEditing } = useTextStore((state) => state);
   const viewportWidth = useContentWidth() + 2 * SCREEN_MARGIN;
   const [viewportHeight, setViewportHeight] = useState<number>();
@@ -65,7 +65,7 @@ export function ZoomedSlide({ target, inputs }: Props): ReactElement {
               scene={scene}
               width={SLIDE_WIDTH * scale}
               hiddenField={zoomedBox.field}
-              photoSourceUri={scene.photo?.uri ? photoFiles.resolveUri(scene.photo.uri) : undefined}
+              photoSourceUri={photoSourceUri}
             />
           </View>
           <Pressable

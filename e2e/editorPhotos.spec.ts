@@ -1,3 +1,8 @@
+import { readFileSync } from 'node:fs';
+
+import { unzipSync } from 'fflate';
+import sharp from 'sharp';
+
 import { expect, SLIDES, test } from './support/editorDriver';
 import { addExifOrientation6, createCircleJpeg, inspectImage } from './support/testImages';
 
@@ -34,6 +39,31 @@ for (const width of [3000, 6000]) {
     const { circleWidth, circleHeight } = await inspectImage(editor.getPhoto());
 
     expect(circleWidth / circleHeight).toBeCloseTo(1, 1);
+  });
+}
+
+for (const [alpha, expectedName] of [
+  [0, 'image1.png'],
+  [1, 'image1.jpeg'],
+]) {
+  test(`a PNG with alpha ${alpha} retains it in the exported ${expectedName}`, async ({
+    app,
+    editor,
+    page,
+  }) => {
+    const background = { r: 255, g: 0, b: 0, alpha };
+    const buffer = await sharp({ create: { width: 400, height: 300, channels: 4, background } })
+      .png()
+      .toBuffer();
+    await app.selectDevOption('Pro');
+    await editor.addPhoto({ name: 'logo.png', mimeType: 'image/png', buffer });
+    const downloadEvent = page.waitForEvent('download');
+
+    await app.getButton('Export').click();
+
+    const entries = unzipSync(readFileSync(await (await downloadEvent).path()));
+    const { isOpaque } = await sharp(entries[`ppt/media/${expectedName}`]).stats();
+    expect(isOpaque).toBe(alpha === 1);
   });
 }
 

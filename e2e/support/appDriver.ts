@@ -55,6 +55,11 @@ export class AppDriver {
     }, sql);
   }
 
+  /** Until then, the app ignores a tap on another control at the same position. */
+  waitForDoubleTapTimeout() {
+    return this.page.waitForTimeout(300);
+  }
+
   async openTab(name) {
     await this.page.getByRole('tab', { name }).click();
   }

@@ -79,6 +79,7 @@ class EditorDriver {
     await this.pickFile(file);
     await this.app.getButton('Use photo').click();
     await expect(this.app.getButton(/^Replace photo/)).toBeVisible();
+    await this.app.waitForDoubleTapTimeout();
   }
 
   /** Presses the mouse button on the centre of `locator`, and returns that position. */

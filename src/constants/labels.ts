@@ -1,4 +1,4 @@
-import type { DeckLength, DeckStyle, SlideLayout } from '@/deck/types';
+import type { DeckLength, DeckStyle } from '@/deck/types';
 
 export const STYLE_LABELS: Record<DeckStyle, string> = {
   minimal: 'Minimal',
@@ -11,15 +11,6 @@ export const LENGTH_LABELS: Record<DeckLength, string> = {
   short: 'Short',
   medium: 'Medium',
   long: 'Long',
-};
-
-export const LAYOUT_LABELS: Record<SlideLayout, string> = {
-  title: 'Title',
-  bullets: 'Bullets',
-  bigStat: 'Big stat',
-  quote: 'Quote',
-  photoSplit: 'Photo split',
-  closing: 'Closing',
 };
 
 export const FORMAT_LABELS = { pptx: '.pptx', pdf: 'PDF' } as const;

@@ -1,11 +1,12 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { encode } from 'upng-js';
 
 import { devicePhotos } from './photos';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
@@ -19,11 +20,13 @@ const CANCELLED = { canceled: true, assets: null };
 
 beforeEach(() => jest.resetAllMocks());
 
-function mockManipulator(width = 4000, height = 3000) {
+function mockManipulator(width = 4000, height = 3000, alpha = 255) {
+  const pixels = new Uint8Array(64 * 64 * 4).fill(alpha);
+  const base64 = Buffer.from(encode([pixels.buffer], 64, 64, 0)).toString('base64');
   const image = {
     width,
     height,
-    saveAsync: jest.fn().mockResolvedValue({ uri: 'file:///saved.jpg', width, height }),
+    saveAsync: jest.fn().mockResolvedValue({ uri: 'file:///saved.jpg', width, height, base64 }),
     release: jest.fn(),
   };
   const context = {
@@ -67,13 +70,16 @@ it.each([
   expect(await devicePhotos.getInterruptedPick()).toBe(expectedUri);
 });
 
-it('re-encodes a picked image as JPEG', async () => {
-  const { image } = mockManipulator();
+it.each([
+  [255, 'jpeg', 'jpg'],
+  [0, 'png', 'png'],
+])('re-encodes a picked image with alpha %i as %s', async (alpha, format, fileExtension) => {
+  const { image } = mockManipulator(4000, 3000, alpha);
 
   const result = await devicePhotos.decodeImage('file:///picked.heic');
 
-  expect(result).toEqual({ uri: 'file:///saved.jpg', width: 4000, height: 3000 });
-  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  expect(result).toMatchObject({ width: 4000, height: 3000, fileExtension });
+  expect(image.saveAsync).toHaveBeenLastCalledWith(expect.objectContaining({ format }));
 });
 
 it.each([
@@ -97,7 +103,8 @@ it.each([
   await devicePhotos.cropImage('file:///upright.jpg', rectangle);
 
   expect(context.crop).toHaveBeenCalledWith(rectangle);
-  expect(context.resize.mock.calls).toEqual(expectedCalls);
+  // The last call makes the transparency sample.
+  expect(context.resize.mock.calls.slice(0, -1)).toEqual(expectedCalls);
 });
 
 it('releases the native bitmaps when saving fails', async () => {
@@ -106,6 +113,7 @@ it('releases the native bitmaps when saving fails', async () => {
 
   await expect(devicePhotos.decodeImage('file:///picked.heic')).rejects.toThrow('No space left');
 
-  expect(image.release).toHaveBeenCalledTimes(1);
-  expect(context.release).toHaveBeenCalledTimes(1);
+  // The picked image and its transparency sample.
+  expect(image.release).toHaveBeenCalledTimes(2);
+  expect(context.release).toHaveBeenCalledTimes(2);
 });

@@ -18,18 +18,22 @@ import {
   type ImageSize,
 } from '@/deck/photoCrop';
 
+import { hasTransparentPixel } from './pngTransparency';
+
 /** The largest bitmap edge that every supported GPU can draw. */
 const MAX_SOURCE_EDGE = 4096;
 const SOURCE_QUALITY = 0.95;
 const PHOTO_QUALITY = 0.85;
+const TRANSPARENCY_SAMPLE_SIZE = { width: 64, height: 64 };
 
 export type PhotoSource = 'gallery' | 'camera';
 
 type PickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
 
-/** A temporary JPEG without an EXIF orientation. */
+/** A temporary file without an EXIF orientation: a JPEG, or a PNG if it has transparency. */
 export interface UprightImage extends ImageSize {
   uri: string;
+  fileExtension: 'jpg' | 'png';
 }
 
 export interface PhotoService {
@@ -38,8 +42,8 @@ export interface PhotoService {
   getInterruptedPick(): Promise<string | null>;
   /** Rejects if the file at `uri` is not a readable image. */
   decodeImage(uri: string): Promise<UprightImage>;
-  /** Returns the URI of a temporary JPEG that is at most `MAX_PHOTO_WIDTH` pixels wide. */
-  cropImage(uri: string, rectangle: CropRectangle): Promise<string>;
+  /** Returns an image that is at most `MAX_PHOTO_WIDTH` pixels wide. */
+  cropImage(uri: string, rectangle: CropRectangle): Promise<UprightImage>;
 }
 
 /** Native bitmaps take tens of megabytes, so they are released without waiting for the GC. */
@@ -55,8 +59,21 @@ async function renderImage<Result>(
   }
 }
 
-function saveJpeg(image: ImageRef, quality: number): Promise<UprightImage> {
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+async function detectTransparency(image: ImageRef): Promise<boolean> {
+  const context = ImageManipulator.manipulate(image).resize(TRANSPARENCY_SAMPLE_SIZE);
+  const { base64 } = await renderImage(context, (sample) =>
+    sample.saveAsync({ format: SaveFormat.PNG, base64: true })
+  );
+  return base64 !== undefined && hasTransparentPixel(base64);
+}
+
+async function saveImage(image: ImageRef, jpegQuality: number): Promise<UprightImage> {
+  // Android's JPEG encoder turns transparent pixels black, which would erase a black logo.
+  if (await detectTransparency(image)) {
+    return { ...(await image.saveAsync({ format: SaveFormat.PNG })), fileExtension: 'png' };
+  }
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality });
+  return { ...jpeg, fileExtension: 'jpg' };
 }
 
 export const devicePhotos: PhotoService = {
@@ -78,11 +95,11 @@ export const devicePhotos: PhotoService = {
   decodeImage: (uri) =>
     renderImage(ImageManipulator.manipulate(uri), (image) => {
       const { width, height } = image;
-      if (Math.max(width, height) <= MAX_SOURCE_EDGE) return saveJpeg(image, SOURCE_QUALITY);
+      if (Math.max(width, height) <= MAX_SOURCE_EDGE) return saveImage(image, SOURCE_QUALITY);
 
       const size = width > height ? { width: MAX_SOURCE_EDGE } : { height: MAX_SOURCE_EDGE };
       return renderImage(ImageManipulator.manipulate(image).resize(size), (resizedImage) =>
-        saveJpeg(resizedImage, SOURCE_QUALITY)
+        saveImage(resizedImage, SOURCE_QUALITY)
       );
     }),
 
@@ -91,7 +108,6 @@ export const devicePhotos: PhotoService = {
     if (rectangle.width > MAX_PHOTO_WIDTH) {
       context.resize({ width: MAX_PHOTO_WIDTH, height: MAX_PHOTO_WIDTH / PHOTO_ASPECT_RATIO });
     }
-    const photo = await renderImage(context, (image) => saveJpeg(image, PHOTO_QUALITY));
-    return photo.uri;
+    return renderImage(context, (image) => saveImage(image, PHOTO_QUALITY));
   },
 };

@@ -5,6 +5,6 @@ export function createPhotoServiceMock() {
     decodeImage: jest
       .fn()
       .mockResolvedValue({ uri: 'file:///upright.jpg', width: 3000, height: 4000 }),
-    cropImage: jest.fn().mockResolvedValue('file:///cropped.jpg'),
+    cropImage: jest.fn().mockResolvedValue({ uri: 'file:///cropped.jpg', fileExtension: 'jpg' }),
   };
 }

@@ -6,7 +6,7 @@ import { DeckText } from '@/components/decks/DeckText';
 import { SlidePreview } from '@/components/slide/SlidePreview';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { LAYOUT_LABELS } from '@/constants/labels';
+import { LAYOUT_LABELS } from '@/deck/layoutLabels';
 import type { DeckDocument, Slide } from '@/deck/types';
 import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
 import { colors, MAX_COMPACT_FONT_SCALE, radii } from '@/theme';

@@ -20,7 +20,6 @@ export function SlidePhoto({ photo, scale, sourceUri, isPresenting }: Props): Re
   const frameStyle = {
     ...getFrameStyle(photo.frame, scale),
     borderRadius: photo.cornerRadius * scale,
-    backgroundColor: backgroundHex,
   };
 
   if (sourceUri) {
@@ -41,7 +40,7 @@ export function SlidePhoto({ photo, scale, sourceUri, isPresenting }: Props): Re
 
   return (
     <>
-      <View style={frameStyle} />
+      <View style={[frameStyle, { backgroundColor: backgroundHex }]} />
       <View style={getFrameStyle(iconFrame, scale)}>
         <ImagePlus size={iconFrame.width * scale} color={iconHex} strokeWidth={1.5} />
       </View>

@@ -6,7 +6,7 @@ import {
   type View,
 } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+const DOUBLE_TAP_INTERVAL_MS = 250;
 const DOUBLE_TAP_RADIUS = 16;
 
 let previousTouch = { controlId: '', time: 0, pageX: 0, pageY: 0 };

@@ -7,7 +7,7 @@ import { buildFontFaceCss, PAGE_CSS } from './css';
 import { buildPageHtml } from './pageHtml';
 
 interface PrintRequest extends ExportRequest {
-  /** Returns the JPEG as base64, or null if the file is missing. */
+  /** Returns the JPEG or PNG as base64, or null if the file is missing. */
   readPhoto: (photoUri: string) => Promise<string | null>;
   /** Returns the bundled TrueType file as base64. */
   readFont: (fontName: FontName) => Promise<string>;

@@ -52,9 +52,10 @@ function buildPhotoHtml(photo: ScenePhoto, photoBase64: string | null): string {
   const placement = `${buildFrameCss(photo.frame)};border-radius:${photo.cornerRadius}pt`;
   if (!photoBase64) return `<div style="${placement};background:${photo.blockColor.hex}"></div>`;
 
+  const mimeType = photo.uri?.endsWith('.png') ? 'image/png' : 'image/jpeg';
   return (
     `<img style="${placement}" alt="${escapeMarkup(photo.altText)}" ` +
-    `src="data:image/jpeg;base64,${photoBase64}">`
+    `src="data:${mimeType};base64,${photoBase64}">`
   );
 }
 

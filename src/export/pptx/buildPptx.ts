@@ -17,7 +17,7 @@ import { buildThemePart } from './parts/theme';
 import { buildTemplate, type Template } from './template';
 
 interface PptxRequest extends ExportRequest {
-  /** Returns the bytes of an upright JPEG, or null if the file is missing. */
+  /** Returns the bytes of an upright JPEG or PNG, or null if the file is missing. */
   readPhoto: (photoUri: string) => Promise<Uint8Array | null>;
 }
 

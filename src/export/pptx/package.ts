@@ -20,11 +20,10 @@ const CONTENT_TYPES = {
   theme: `${OFFICE_TYPE}.theme+xml`,
   'extended-properties': `${OFFICE_TYPE}.extended-properties+xml`,
   'core-properties': `${PACKAGE_TYPE}.core-properties+xml`,
-  image: 'image/jpeg',
 };
 
 export interface PartReference {
-  type: keyof typeof CONTENT_TYPES;
+  type: keyof typeof CONTENT_TYPES | 'image';
   /** The zip entry name. */
   path: string;
 }
@@ -52,7 +51,7 @@ export function zipPackage(parts: Part[], rootRelationships: PartReference[]): U
       entries[relationshipsPath] = encodeXml(buildRelationshipsXml(path, relationships));
     }
   }
-  // JPEG data does not compress, and deflating the XML would double the time of an export.
+  // Image data does not compress, and deflating the XML would double the time of an export.
   return zipSync(entries, { level: 0 });
 }
 
@@ -61,16 +60,15 @@ function encodeXml(xml: string): Uint8Array {
 }
 
 function buildContentTypesXml(parts: Part[]): string {
-  const overrides = parts
-    .filter(({ type }) => type !== 'image')
-    .map(
-      ({ path, type }) => `<Override PartName="/${path}" ContentType="${CONTENT_TYPES[type]}"/>`
-    );
+  const overrides = parts.flatMap(({ path, type }) =>
+    type === 'image' ? [] : `<Override PartName="/${path}" ContentType="${CONTENT_TYPES[type]}"/>`
+  );
   return (
     `<Types xmlns="${SCHEMA_URL}/package/2006/content-types">` +
     `<Default Extension="rels" ContentType="${PACKAGE_TYPE}.relationships+xml"/>` +
     '<Default Extension="xml" ContentType="application/xml"/>' +
-    `<Default Extension="jpeg" ContentType="${CONTENT_TYPES.image}"/>` +
+    '<Default Extension="jpeg" ContentType="image/jpeg"/>' +
+    '<Default Extension="png" ContentType="image/png"/>' +
     `${overrides.join('')}</Types>`
   );
 }

@@ -26,7 +26,7 @@ export async function exportPackage({
   /** Returns the `tagName` elements of the XML entries whose name starts with `pathPrefix`. */
   function findElements(pathPrefix, tagName) {
     return entryNames
-      .filter((name) => name.startsWith(pathPrefix) && !name.endsWith('.jpeg'))
+      .filter((name) => name.startsWith(pathPrefix) && !name.startsWith('ppt/media/'))
       .map((name) => parser.parseFromString(strFromU8(entries[name]), 'text/xml'))
       .flatMap((document) => Array.from(document.getElementsByTagName(tagName)));
   }

@@ -71,9 +71,9 @@ export function createPhotoStore(
       const { slideId, image } = step;
       set({ step: { ...step, name: 'saving' } });
       try {
-        const fileName = `${services.createId()}.jpg`;
-        const croppedUri = await photos.cropImage(image.uri, getCropRectangle(crop, image));
-        await photoFiles.importFile(croppedUri, fileName);
+        const photo = await photos.cropImage(image.uri, getCropRectangle(crop, image));
+        const fileName = `${services.createId()}.${photo.fileExtension}`;
+        await photoFiles.importFile(photo.uri, fileName);
         documentStore.getState().setPhoto(slideId, fileName);
         set({ step: { name: 'idle' } });
       } catch {

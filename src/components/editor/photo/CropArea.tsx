@@ -60,7 +60,8 @@ export function CropArea({ uri, frameWidth, cropGesture }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  image: { position: 'absolute', pointerEvents: 'none' },
+  // A mid-tone behind a transparent image shows both a black and a white logo.
+  image: { position: 'absolute', backgroundColor: colors.secondaryText, pointerEvents: 'none' },
   mask: { flex: 1, alignSelf: 'stretch', backgroundColor: colors.backdrop },
   frameRow: { flexDirection: 'row', alignSelf: 'stretch' },
   frame: { aspectRatio: PHOTO_ASPECT_RATIO, borderWidth: 2, borderColor: colors.white },

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SlideOption } from '@/components/slide/SlideOption';
-import { LAYOUT_LABELS } from '@/constants/labels';
 import { fillEmptyFields } from '@/deck/fieldPrompts';
+import { LAYOUT_LABELS } from '@/deck/layoutLabels';
 import { createSlideContent } from '@/deck/slideContent';
 import { SLIDE_LAYOUTS, type Slide, type SlideLayout } from '@/deck/types';
 import { useDocumentStore, usePanelStore } from '@/hooks/editor/useEditorStores';

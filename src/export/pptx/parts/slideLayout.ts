@@ -1,5 +1,5 @@
 import type { LanguageCode } from '@/deck/languages';
-import type { SlideLayout } from '@/deck/types';
+import { LAYOUT_LABELS } from '@/deck/layoutLabels';
 import type { ScenePhoto, SlideScene } from '@/scene/types';
 
 import { buildDecorationShape } from '../decoration';
@@ -10,15 +10,6 @@ import { buildTemplatePlaceholder, PICTURE_PLACEHOLDER } from '../placeholders';
 import { buildShapeTreeXml, type Shape } from '../shapeTree';
 import { buildLevelPropertiesXml } from '../textProperties';
 import { INHERITED_COLOR_MAP_XML, PRESENTATION_NAMESPACES } from '../xml';
-
-const LAYOUT_NAMES: Record<SlideLayout, string> = {
-  title: 'Title',
-  bullets: 'Bullets',
-  bigStat: 'Big stat',
-  quote: 'Quote',
-  photoSplit: 'Photo split',
-  closing: 'Closing',
-};
 
 /** `scene` is that of an empty slide. The layout carries its background and decoration. */
 export function buildSlideLayoutPart(scene: SlideScene, deckLanguage: LanguageCode): Part {
@@ -37,7 +28,7 @@ export function buildSlideLayoutPart(scene: SlideScene, deckLanguage: LanguageCo
     relationships: [SLIDE_MASTER],
     content:
       `<p:sldLayout ${PRESENTATION_NAMESPACES} ${typeAttribute} preserve="1">` +
-      `<p:cSld name="${LAYOUT_NAMES[layout]}">${buildBackgroundXml(scene.background)}` +
+      `<p:cSld name="${LAYOUT_LABELS[layout]}">${buildBackgroundXml(scene.background)}` +
       `${buildShapeTreeXml(shapes)}</p:cSld>${INHERITED_COLOR_MAP_XML}</p:sldLayout>`,
   };
 }

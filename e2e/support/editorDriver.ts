@@ -51,6 +51,7 @@ class EditorDriver {
     while (currentNumber !== slideNumber) {
       currentNumber += Math.sign(slideNumber - currentNumber);
       await this.getThumbnail(currentNumber).click();
+      await this.app.waitForDoubleTapTimeout();
     }
   }
 

@@ -70,6 +70,7 @@ export class AppDriver {
     await panel.getByRole('radio', { name: label, exact: true }).click();
     await panel.getByRole('button', { name: 'Done' }).click();
     await expect(panel).toBeHidden();
+    await this.waitForDoubleTapTimeout();
   }
 
   async selectLanguage(englishName) {

@@ -25,6 +25,7 @@ export async function expectPendingReminderCount(app, expectedCount) {
   await expect(reminderList.getByRole('listitem')).toHaveCount(expectedCount);
   await panel.getByRole('button', { name: 'Done' }).click();
   await expect(panel).toBeHidden();
+  await app.waitForDoubleTapTimeout();
 }
 
 /** In the browser, AppState reports `active` on each `visibilitychange` of a visible page. */

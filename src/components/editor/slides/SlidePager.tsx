@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useDocumentStore, useTextStore } from '@/hooks/editor/useEditorStores';
@@ -10,6 +10,9 @@ import { SCREEN_MARGIN } from '@/theme';
 
 import { SlidePage } from './SlidePage';
 import { SlideTouchLayer } from './SlideTouchLayer';
+
+/** The slide's glow extends this far below it, behind the caption. */
+const GLOW_HEIGHT = 40;
 
 /** The large slide. Only it and its two neighbours are mounted, whatever the deck's length. */
 export function SlidePager(): ReactElement {
@@ -23,7 +26,9 @@ export function SlidePager(): ReactElement {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={{ height: SLIDE_HEIGHT * scale }}>
+      <View
+        collapsable={false}
+        style={[styles.pager, { height: SLIDE_HEIGHT * scale + GLOW_HEIGHT }]}>
         {pageIndices.map((index) => (
           <SlidePage
             key={index}
@@ -38,3 +43,7 @@ export function SlidePager(): ReactElement {
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  pager: { marginBottom: -GLOW_HEIGHT, overflow: 'hidden' },
+});

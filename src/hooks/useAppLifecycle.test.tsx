@@ -1,17 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, renderApp } from '@/testing/renderApp';
-import { advanceTime, launchApp, mockAppState, submitTopic } from '@/testing/subscriptionSteps';
-import { createTestServices } from '@/testing/testServices';
+import { openTab, renderApp, renderHome, submitTopic } from '@/testing/renderApp';
+import { advanceTime, mockAppState } from '@/testing/systemEvents';
 
 const setAppState = mockAppState();
-
-async function launchWithPermission() {
-  const services = await createTestServices();
-  services.reminders.stateStore.setState({ permission: 'granted' });
-  await renderApp(services);
-  return services;
-}
 
 async function returnToForegroundAt(time) {
   await setAppState('background');
@@ -28,13 +20,13 @@ afterEach(() => jest.useRealTimers());
 
 describe('entitlement', () => {
   it('shows Home before the store answers', async () => {
-    await launchApp({ billingState: 'unresponsive' });
+    await renderHome({ billingState: 'unresponsive' });
 
     expect(screen.getByText('2 free today')).toBeOnTheScreen();
   });
 
   it('is verified again on return to the foreground', async () => {
-    const { billing } = await launchApp();
+    const { billing } = await renderHome();
     jest.spyOn(billing, 'getEntitlement');
 
     await returnToForegroundAt('2027-01-08T13:00');
@@ -43,7 +35,7 @@ describe('entitlement', () => {
   });
 
   it('shows the end of the grace period while a renewal cannot be verified', async () => {
-    const { billing } = await launchApp({ billingState: 'pro' });
+    const { billing } = await renderHome({ billingState: 'pro' });
     await openTab('Account');
     jest.spyOn(billing, 'getEntitlement').mockRejectedValue(new Error('store is unreachable'));
 
@@ -56,7 +48,7 @@ describe('entitlement', () => {
 describe('daily count', () => {
   it('resets at local midnight while the app is open', async () => {
     jest.setSystemTime(new Date('2027-01-08T23:59:50'));
-    await launchApp({ generationsUsed: 2 });
+    await renderHome({ generationsUsed: 2 });
     await screen.findByText('0 free today');
 
     await advanceTime(10_000);
@@ -65,7 +57,7 @@ describe('daily count', () => {
   });
 
   it('resets on return to the foreground on a later day', async () => {
-    await launchApp({ generationsUsed: 2 });
+    await renderHome({ generationsUsed: 2 });
 
     await returnToForegroundAt('2027-01-09T07:00');
 
@@ -75,13 +67,13 @@ describe('daily count', () => {
 
 describe('reminder', () => {
   it('is scheduled 3 days after launch', async () => {
-    const services = await launchWithPermission();
+    const services = await renderHome({ reminderPermission: 'granted' });
 
     expect(getReminderTimes(services)).toEqual([new Date('2027-01-11T12:00')]);
   });
 
   it('is replaced on return to the foreground', async () => {
-    const services = await launchWithPermission();
+    const services = await renderHome({ reminderPermission: 'granted' });
 
     await returnToForegroundAt('2027-01-10T08:00');
 
@@ -89,7 +81,7 @@ describe('reminder', () => {
   });
 
   it('is replaced at the next launch', async () => {
-    const services = await launchWithPermission();
+    const services = await renderHome({ reminderPermission: 'granted' });
     await screen.unmountAsync();
     jest.setSystemTime(new Date('2027-01-09T08:00'));
 
@@ -99,13 +91,13 @@ describe('reminder', () => {
   });
 
   it('requests no permission at first launch', async () => {
-    const { reminders } = await launchApp();
+    const { reminders } = await renderHome();
 
     expect(await reminders.permission()).toBe('undetermined');
   });
 
   it('is first scheduled once a deck is ready', async () => {
-    const services = await launchApp();
+    const services = await renderHome();
 
     await submitTopic();
     await screen.findByRole('button', { name: 'Export' });

@@ -2,17 +2,15 @@ import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { buildDeck, buildSlide } from '@/testing/builders';
-import { openTab, pressButton, pressControl, renderApp } from '@/testing/renderApp';
-import { setBillingState } from '@/testing/subscriptionSteps';
-import { createTestServices, failNextTransaction } from '@/testing/testServices';
+import { failNextTransaction } from '@/testing/databaseFaults';
+import { openTab, pressButton, pressControl, renderApp, renderHome } from '@/testing/renderApp';
+import { setBillingState } from '@/testing/systemEvents';
 
 jest.useFakeTimers();
 
-async function renderAccount({ permission = 'granted', billingState = 'free' } = {}) {
+async function renderAccount({ reminderPermission = 'granted', billingState = 'free' } = {}) {
   const documents = [{ deck: buildDeck(), slides: [buildSlide()] }];
-  const services = await createTestServices({ billingState, documents, generationsUsed: 1 });
-  services.reminders.stateStore.setState({ permission });
-  await renderApp(services);
+  const services = await renderHome({ billingState, documents, generationsUsed: 1, reminderPermission });
   await openTab('Account');
   return services;
 }
@@ -139,7 +137,7 @@ describe('reminder', () => {
   });
 
   it('explains a denied permission and offers Settings', async () => {
-    const { links } = await renderAccount({ permission: 'denied' });
+    const { links } = await renderAccount({ reminderPermission: 'denied' });
 
     await pressButton('Open Settings');
 

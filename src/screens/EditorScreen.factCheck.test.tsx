@@ -25,11 +25,11 @@ it.each([
 });
 
 it('stores "Looks right"', async () => {
-  const { loadStored } = await renderEditor({ slides: [buildSlide(STATISTIC)] });
+  const { loadStoredDocument } = await renderEditor({ slides: [buildSlide(STATISTIC)] });
 
   await pressButton('Looks right');
 
-  expect((await loadStored()).slides[0].uncheckedClaims).toEqual([]);
+  expect((await loadStoredDocument()).slides[0].uncheckedClaims).toEqual([]);
   expect(screen.queryByText('1 thing to check')).toBeNull();
 });
 

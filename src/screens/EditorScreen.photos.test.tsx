@@ -1,9 +1,8 @@
-import { renderAsync, screen, waitFor } from '@testing-library/react-native';
+import {  screen, waitFor } from '@testing-library/react-native';
 
-import { createApp } from '@/App';
 import { buildSlide } from '@/testing/builders';
-import { pressButton } from '@/testing/renderApp';
-import { pressButtonTwice, renderEditor } from '@/testing/renderEditor';
+import { mountApp, pressButton, pressButtonTwice } from '@/testing/renderApp';
+import { renderEditor } from '@/testing/renderEditor';
 
 jest.useFakeTimers();
 
@@ -51,12 +50,12 @@ it('crops the center of the image by default', async () => {
 });
 
 it('stores one file, by its relative name, for a double tap on "Use photo"', async () => {
-  const { services, loadStored } = await renderPhotoSlide();
+  const { services, loadStoredDocument } = await renderPhotoSlide();
   await openPicker();
 
   await pressButtonTwice('Use photo');
 
-  const { slides } = await loadStored();
+  const { slides } = await loadStoredDocument();
   expect(await services.photoFiles.listFileNames()).toEqual([slides[0].photoUri]);
 });
 
@@ -74,13 +73,13 @@ it('explains a denied camera permission and opens Settings', async () => {
 it.each(['pickImage', 'decodeImage'])(
   'reports a failure of %s and changes nothing',
   async (name) => {
-    const { services, loadStored } = await renderPhotoSlide('old.jpg');
+    const { services, loadStoredDocument } = await renderPhotoSlide('old.jpg');
     services.photos[name].mockRejectedValue(new Error('Unreadable image'));
 
     await openPicker();
 
     expect(screen.getByText(/That photo couldn't be opened/)).toBeOnTheScreen();
-    expect((await loadStored()).slides[0].photoUri).toBe('old.jpg');
+    expect((await loadStoredDocument()).slides[0].photoUri).toBe('old.jpg');
   }
 );
 
@@ -99,23 +98,23 @@ it.each([
   ['removing it', removePhoto],
   ['deleting its slide', deleteSlide],
 ])('restores a photo with Undo after %s', async (_, performEdit) => {
-  const { services, loadStored } = await renderPhotoSlide('old.jpg');
+  const { services, loadStoredDocument } = await renderPhotoSlide('old.jpg');
   await performEdit();
 
   await pressButton('Undo');
 
   expect(screen.getByRole('button', { name: 'Redo' })).toBeEnabled();
-  expect((await loadStored()).slides[0].photoUri).toBe('old.jpg');
+  expect((await loadStoredDocument()).slides[0].photoUri).toBe('old.jpg');
   expect(await services.photoFiles.listFileNames()).toContain('old.jpg');
 });
 
 it('deletes a replaced photo file when the editor closes', async () => {
-  const { services, loadStored } = await renderPhotoSlide('old.jpg');
+  const { services, loadStoredDocument } = await renderPhotoSlide('old.jpg');
   await replacePhoto();
 
   await pressButton('Back');
 
-  const { photoUri } = (await loadStored()).slides[0];
+  const { photoUri } = (await loadStoredDocument()).slides[0];
   await waitFor(async () => expect(await services.photoFiles.listFileNames()).toEqual([photoUri]));
 });
 
@@ -130,16 +129,14 @@ it('keeps a photo file that a duplicated slide still uses', async () => {
 });
 
 it('continues with the crop after Android destroyed the app during the pick', async () => {
-  const { services, loadStored } = await renderPhotoSlide();
+  const { services, loadStoredDocument } = await renderPhotoSlide();
   services.photos.pickImage.mockReturnValue(new Promise(() => {}));
   await openPicker('Take a photo');
   await screen.unmountAsync();
   services.photos.getInterruptedPick.mockResolvedValue('file:///camera.jpg');
-  const App = createApp(services);
-
-  await renderAsync(<App />);
+  await mountApp(services);
   await pressButton('Use photo');
 
   expect(services.photos.decodeImage).toHaveBeenCalledWith('file:///camera.jpg');
-  expect((await loadStored()).slides[0].photoUri).toMatch(/\.jpg$/);
+  expect((await loadStoredDocument()).slides[0].photoUri).toMatch(/\.jpg$/);
 });

@@ -1,33 +1,27 @@
 import { act, screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
-import { AppState } from 'react-native';
 
+
+import { failAllTransactions } from '@/testing/databaseFaults';
 import { changeText, pressButton } from '@/testing/renderApp';
 import { fireInputEvent, renderEditor, typeText } from '@/testing/renderEditor';
+import { advanceTime, mockAppState } from '@/testing/systemEvents';
+
+const setAppState = mockAppState();
 
 let services;
-let loadStored;
+let loadStoredDocument;
 
 jest.useFakeTimers();
 
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
-  ({ services, loadStored } = await renderEditor({ billingState: 'pro' }));
+  
+  ({ services, loadStoredDocument } = await renderEditor({ billingState: 'pro' }));
   await typeText('Heading', 'Typed');
 });
 
 async function loadHeading() {
-  return (await loadStored()).slides[0].heading;
-}
-
-function advanceTime(milliseconds) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
-function moveAppToBackground() {
-  return act(async () => {
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
-  });
+  return (await loadStoredDocument()).slides[0].heading;
 }
 
 it('saves 500 ms after the last keystroke', async () => {
@@ -46,7 +40,8 @@ it.each([
   ['blur', () => fireInputEvent('Heading', 'blur')],
   ['Done', () => pressButton('Done')],
   ['Back', () => pressButton('Back')],
-  ['backgrounding', moveAppToBackground],
+  ['backgrounding', () => setAppState('background')],
+  ['unmount', () => screen.unmountAsync()],
 ])('saves a keystroke at once on %s', async (_, performAction) => {
   await performAction();
 
@@ -64,12 +59,10 @@ it('exports a keystroke made within the debounce interval', async () => {
 });
 
 describe('after a failed write', () => {
-  let transactionSpy;
+  let restoreTransactions;
 
   beforeEach(async () => {
-    transactionSpy = jest
-      .spyOn(await services.openDatabase(), 'withTransactionAsync')
-      .mockRejectedValue(new Error('database or disk is full'));
+    restoreTransactions = await failAllTransactions(services);
     await pressButton('Done');
   });
 
@@ -79,7 +72,7 @@ describe('after a failed write', () => {
   });
 
   it('stores the edit on Retry', async () => {
-    transactionSpy.mockRestore();
+    restoreTransactions();
 
     await pressButton('Retry');
 

@@ -2,8 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { GenerationError } from '@/api/generationError';
 import { buildSlide } from '@/testing/builders';
-import { changeText, pressButton, pressControl } from '@/testing/renderApp';
-import { openDeck, pressButtonTwice, renderEditor } from '@/testing/renderEditor';
+import { failNextQuery } from '@/testing/databaseFaults';
+import { changeText, pressButton, pressButtonTwice, pressControl } from '@/testing/renderApp';
+import { renderEditor } from '@/testing/renderEditor';
+import { openDeck } from '@/testing/renderMyDecks';
 
 jest.useFakeTimers();
 
@@ -11,17 +13,15 @@ function buildSlides(...headings) {
   return headings.map((heading) => buildSlide({ heading }));
 }
 
-async function loadHeadings(loadStored) {
-  const { slides } = await loadStored();
+async function loadHeadings(loadStoredDocument) {
+  const { slides } = await loadStoredDocument();
   return slides.map((slide) => slide.heading);
 }
 
 it('offers Retry when the deck cannot be read', async () => {
   const { deck, services } = await renderEditor();
   await pressButton('Back');
-  jest
-    .spyOn(await services.openDatabase(), 'getAllAsync')
-    .mockRejectedValueOnce(new Error('disk I/O error'));
+  await failNextQuery(services);
   await openDeck(deck);
   await screen.findByText("This deck couldn't be opened");
 
@@ -31,22 +31,22 @@ it('offers Retry when the deck cannot be read', async () => {
 });
 
 it('inserts one slide after the current one for a double tap on a template', async () => {
-  const { loadStored } = await renderEditor({ slides: buildSlides('A', 'B') });
+  const { loadStoredDocument } = await renderEditor({ slides: buildSlides('A', 'B') });
   await pressButton('Add slide');
 
   await pressButtonTwice('Quote');
 
-  const { slides } = await loadStored();
+  const { slides } = await loadStoredDocument();
   expect(slides.map((slide) => slide.layout)).toEqual(['bullets', 'quote', 'bullets']);
   expect(screen.getByText('Slide 2 of 3')).toBeOnTheScreen();
 });
 
 it('duplicates the current slide once for a double tap', async () => {
-  const { loadStored } = await renderEditor({ slides: buildSlides('A', 'B') });
+  const { loadStoredDocument } = await renderEditor({ slides: buildSlides('A', 'B') });
 
   await pressButtonTwice('Duplicate');
 
-  expect(await loadHeadings(loadStored)).toEqual(['A', 'A', 'B']);
+  expect(await loadHeadings(loadStoredDocument)).toEqual(['A', 'A', 'B']);
 });
 
 it.each(['Add slide', 'Duplicate'])('explains the limit for %s at 200 slides', async (tool) => {
@@ -58,13 +58,13 @@ it.each(['Add slide', 'Duplicate'])('explains the limit for %s at 200 slides', a
 });
 
 it('deletes the last slide after confirmation', async () => {
-  const { loadStored } = await renderEditor({ slides: buildSlides('A', 'B') });
+  const { loadStoredDocument } = await renderEditor({ slides: buildSlides('A', 'B') });
   await pressControl('radio', 'Slide 2');
 
   await pressButton('Delete');
   await pressButton('Delete slide');
 
-  expect(await loadHeadings(loadStored)).toEqual(['A']);
+  expect(await loadHeadings(loadStoredDocument)).toEqual(['A']);
   expect(screen.getByText('Slide 1 of 1')).toBeOnTheScreen();
 });
 
@@ -80,36 +80,36 @@ it.each([
   ['Move later', 'ABDCE'],
   ['To end', 'ABDEC'],
 ])('reorders with "%s"', async (label, expectedOrder) => {
-  const { loadStored } = await renderEditor({ slides: buildSlides(...'ABCDE') });
+  const { loadStoredDocument } = await renderEditor({ slides: buildSlides(...'ABCDE') });
   await pressControl('radio', 'Slide 3');
   await pressButton('Reorder');
 
   await pressButton(label);
 
-  expect(await loadHeadings(loadStored)).toEqual([...expectedOrder]);
+  expect(await loadHeadings(loadStoredDocument)).toEqual([...expectedOrder]);
 });
 
 it('stores a style and an accent while the Theme sheet is open', async () => {
-  const { loadStored } = await renderEditor();
+  const { loadStoredDocument } = await renderEditor();
   await pressButton('Theme');
 
   await pressControl('radio', 'Bold');
   await pressControl('radio', 'Orange');
 
-  expect((await loadStored()).deck).toMatchObject({ style: 'bold', accentHex: '#F97316' });
+  expect((await loadStoredDocument()).deck).toMatchObject({ style: 'bold', accentHex: '#F97316' });
 });
 
 it.each([
   ['header', /^Rename /],
   ["slide's footer", 'Edit deck title'],
 ])('renames the deck from the %s', async (_, buttonName) => {
-  const { loadStored } = await renderEditor();
+  const { loadStoredDocument } = await renderEditor();
   await pressButton(buttonName);
 
   await changeText('Deck title', 'Shade for all');
   await pressButton('Save');
 
-  expect((await loadStored()).deck.title).toBe('Shade for all');
+  expect((await loadStoredDocument()).deck.title).toBe('Shade for all');
 });
 
 it('shows the slide last presented, also when it is the same as the time before', async () => {
@@ -132,21 +132,21 @@ describe('Regenerate', () => {
   }
 
   it('replaces the slides and counts the generation', async () => {
-    const { deck, loadStored } = await renderEditor();
+    const { deck, loadStoredDocument } = await renderEditor();
 
     await regenerateDeck();
 
     expect(await screen.findByText('Slide 1 of 6')).toBeOnTheScreen();
-    expect((await loadStored()).deck).toMatchObject({ title: deck.title, generationCount: 2 });
+    expect((await loadStoredDocument()).deck).toMatchObject({ title: deck.title, generationCount: 2 });
   });
 
   it('can be undone', async () => {
-    const { loadStored } = await renderEditor({ slides: buildSlides('A', 'B') });
+    const { loadStoredDocument } = await renderEditor({ slides: buildSlides('A', 'B') });
     await regenerateDeck();
 
     await pressButton('Undo');
 
-    expect(await loadHeadings(loadStored)).toEqual(['A', 'B']);
+    expect(await loadHeadings(loadStoredDocument)).toEqual(['A', 'B']);
   });
 
   it.each([
@@ -154,14 +154,14 @@ describe('Regenerate', () => {
     ['is cancelled', () => new Promise(() => {}), 'Cancel'],
   ])('leaves the deck untouched when it %s', async (_, generateSlides, exitLabel) => {
     const slides = buildSlides('A', 'B');
-    const { deck, services, loadStored } = await renderEditor({ slides });
+    const { deck, services, loadStoredDocument } = await renderEditor({ slides });
     services.generation.generateSlides.mockImplementation(generateSlides);
 
     await regenerateDeck();
     await pressButton(exitLabel);
 
     expect(await screen.findByText('Slide 1 of 2')).toBeOnTheScreen();
-    expect(await loadStored()).toEqual({ deck, slides });
+    expect(await loadStoredDocument()).toEqual({ deck, slides });
   });
 
   it('opens the Paywall without a request when the free quota is used up', async () => {

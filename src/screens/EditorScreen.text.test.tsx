@@ -61,12 +61,12 @@ it('leaves text over the limit in the input, and counts it', async () => {
 });
 
 it('truncates text over the limit on Done, and says so', async () => {
-  const { loadStored } = await renderEditor();
+  const { loadStoredDocument } = await renderEditor();
   await typeText('Heading', '語'.repeat(95));
 
   await pressButton('Done');
 
-  expect((await loadStored()).slides[0].heading).toBe('語'.repeat(90));
+  expect((await loadStoredDocument()).slides[0].heading).toBe('語'.repeat(90));
   expect(screen.getByText('Shortened to 90 characters.')).toBeOnTheScreen();
 });
 
@@ -94,13 +94,13 @@ it('hides "+ point" when the slide has 5 points', async () => {
 });
 
 it('makes 5 points of seven pasted lines, and says that the rest did not fit', async () => {
-  const { loadStored } = await renderPoints(0);
+  const { loadStoredDocument } = await renderPoints(0);
   const pastedLines = buildPoints(7).map((point) => `• ${point}`);
 
   await typeText('Point 1', pastedLines.join('\r\n'));
   await pressButton('Done');
 
-  expect((await loadStored()).slides[0].points).toEqual(buildPoints(5));
+  expect((await loadStoredDocument()).slides[0].points).toEqual(buildPoints(5));
   expect(screen.getByText(/so the rest didn't fit/)).toBeOnTheScreen();
 });
 

@@ -1,19 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { changeText, pressButton, renderApp } from '@/testing/renderApp';
-import { createTestServices } from '@/testing/testServices';
+import { pressButton, renderHome, submitTopic } from '@/testing/renderApp';
 
 jest.useFakeTimers();
 
 let exportFiles;
 
 beforeEach(async () => {
-  const services = await createTestServices({ billingState: 'pro' });
-  exportFiles = services.exportFiles;
-  await renderApp(services);
-  await changeText('Topic', 'How volcanoes form');
-  await pressButton('Generate');
+  ({ exportFiles } = await renderHome({ billingState: 'pro' }));
+  await submitTopic();
 });
 
 async function exportDeck() {

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { GenerationError } from '@/api/generationError';
 import { buildGeneratedSlides } from '@/testing/builders';
-import { changeText, pressButton, renderApp } from '@/testing/renderApp';
-import { createTestServices, failNextTransaction } from '@/testing/testServices';
+import { failNextTransaction } from '@/testing/databaseFaults';
+import { changeText, pressButton, pressButtonTwice, renderApp } from '@/testing/renderApp';
+import { createTestServices } from '@/testing/testServices';
 
 const TOPIC = 'How volcanoes form';
 const SLIDES = buildGeneratedSlides(10);
@@ -80,12 +81,7 @@ describe('progress', () => {
 
 describe('success', () => {
   it('sends one request for a double tap on Generate', async () => {
-    const button = screen.getByRole('button', { name: 'Generate' });
-
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await pressButtonTwice('Generate');
 
     expect(pendingRequests).toHaveLength(1);
   });

@@ -1,15 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { changeText, pressButton, pressControl, renderApp } from '@/testing/renderApp';
+import { changeText, pressButton, pressControl, renderApp, renderHome } from '@/testing/renderApp';
 import { createTestServices } from '@/testing/testServices';
 
 jest.useFakeTimers();
-
-async function renderHome(options) {
-  const services = await createTestServices(options);
-  await renderApp(services);
-  return services;
-}
 
 it('shows the typed topic on the title slide', async () => {
   await renderHome();

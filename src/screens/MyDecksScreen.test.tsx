@@ -1,18 +1,10 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import {
-  buildFailedDocument,
-  buildNumberedDocuments,
-  buildTitledDocument,
-} from '@/testing/deckDocuments';
+import { failNextQuery, failNextTransaction } from '@/testing/databaseFaults';
+import { buildFailedDocument, buildNumberedDocuments, buildTitledDocument } from '@/testing/deckDocuments';
 import { changeText, openTab, pressButton, renderApp } from '@/testing/renderApp';
-import {
-  failNextQuery,
-  getDeckTitles,
-  renderMyDecks,
-  selectMenuItem,
-} from '@/testing/renderMyDecks';
-import { createTestServices, failNextTransaction } from '@/testing/testServices';
+import { getDeckTitles, renderMyDecks, selectMenuItem } from '@/testing/renderMyDecks';
+import { createTestServices } from '@/testing/testServices';
 
 async function confirmDeletion() {
   const dialog = within(screen.getByLabelText('Delete this deck?'));

@@ -7,6 +7,7 @@ import { buildDeck, buildSlide } from '@/testing/builders';
 import { buildNumberedDocuments, buildTitledDocument } from '@/testing/deckDocuments';
 import { changeText, openTab, pressButton } from '@/testing/renderApp';
 import { renderMyDecks, selectMenuItem } from '@/testing/renderMyDecks';
+import { advanceTime } from '@/testing/systemEvents';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-image-manipulator', () => {
@@ -30,10 +31,6 @@ function buildJpegDataUri(bytesPerBlock) {
   const metadata = '\x00'.repeat(8000);
   const scan = '\x01'.repeat(blockCount * bytesPerBlock);
   return `data:image/jpeg;base64,${btoa(`\xFF\xD8${metadata}\xFF\xDA${scan}`)}`;
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Opens My Decks, and sends the native events of a laid-out list whose image files are missing. */

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { GenerationError } from '@/api/generationError';
 import { buildDeck, buildSlide } from '@/testing/builders';
-import { openTab, pressButton, pressControl } from '@/testing/renderApp';
-import { advanceTime, launchApp, setBillingState, submitTopic } from '@/testing/subscriptionSteps';
+import { openTab, pressButton, pressControl, renderHome, submitTopic } from '@/testing/renderApp';
+import { advanceTime, setBillingState } from '@/testing/systemEvents';
 
 import { FakeBilling } from '../../dev/FakeBilling';
 
@@ -47,9 +47,9 @@ beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T12:00') }));
 afterEach(() => jest.useRealTimers());
 
 describe.each(GATES)('$name', ({ headline, startAction, getActionMock }) => {
-  async function reachPaywall(billingState = 'free') {
+  async function openPaywall(billingState = 'free') {
     const documents = [{ deck: buildDeck(), slides: [buildSlide()] }];
-    const services = await launchApp({ billingState, documents, generationsUsed: 2 });
+    const services = await renderHome({ billingState, documents, generationsUsed: 2 });
     await startAction();
     return services;
   }
@@ -61,14 +61,14 @@ describe.each(GATES)('$name', ({ headline, startAction, getActionMock }) => {
   }
 
   it('opens the Paywall instead of running', async () => {
-    const services = await reachPaywall();
+    const services = await openPaywall();
 
     expect(await screen.findByRole('heading', { name: headline })).toBeOnTheScreen();
     await expectActionCount(services, 0);
   });
 
   it('continues once after subscribing', async () => {
-    const services = await reachPaywall();
+    const services = await openPaywall();
 
     await pressButton('Subscribe');
 
@@ -76,7 +76,7 @@ describe.each(GATES)('$name', ({ headline, startAction, getActionMock }) => {
   });
 
   it('continues once after restoring', async () => {
-    const services = await reachPaywall();
+    const services = await openPaywall();
     services.billing.restore = () => new FakeBilling('other-phone', 'pro').restore();
 
     await pressButton('Restore');
@@ -85,7 +85,7 @@ describe.each(GATES)('$name', ({ headline, startAction, getActionMock }) => {
   });
 
   it('continues once after a pending purchase is approved', async () => {
-    const services = await reachPaywall('purchasePending');
+    const services = await openPaywall('purchasePending');
     await pressButton('Subscribe');
 
     await setBillingState(services, 'pro');
@@ -94,7 +94,7 @@ describe.each(GATES)('$name', ({ headline, startAction, getActionMock }) => {
   });
 
   it('does not continue when Pro arrives after Close', async () => {
-    const services = await reachPaywall('purchasePending');
+    const services = await openPaywall('purchasePending');
     await pressButton('Subscribe');
     await pressButton('Close');
 
@@ -106,7 +106,7 @@ describe.each(GATES)('$name', ({ headline, startAction, getActionMock }) => {
 
 describe('Long', () => {
   it('is selected after subscribing', async () => {
-    await launchApp();
+    await renderHome();
     await pressControl('radio', /^Long/);
 
     await pressButton('Subscribe');
@@ -115,7 +115,7 @@ describe('Long', () => {
   });
 
   it('is not selected after Close', async () => {
-    await launchApp();
+    await renderHome();
     await pressControl('radio', /^Long/);
 
     await pressButton('Close');
@@ -124,7 +124,7 @@ describe('Long', () => {
   });
 
   it('opens the Paywall on Generate if Pro has ended since it was selected', async () => {
-    const services = await launchApp({ billingState: 'pro' });
+    const services = await renderHome({ billingState: 'pro' });
     await pressControl('radio', 'Long, 15 slides');
     await setBillingState(services, 'expired');
 
@@ -136,7 +136,7 @@ describe('Long', () => {
 });
 
 it('does not continue after Close in the success state', async () => {
-  const { generation } = await launchApp({ generationsUsed: 2 });
+  const { generation } = await renderHome({ generationsUsed: 2 });
   await submitTopic();
   await pressButton('Subscribe');
 
@@ -147,7 +147,7 @@ it('does not continue after Close in the success state', async () => {
 });
 
 it('does not continue a dismissed action after an upgrade from Account', async () => {
-  const { generation } = await launchApp({ generationsUsed: 2 });
+  const { generation } = await renderHome({ generationsUsed: 2 });
   await submitTopic();
   await pressButton('Close');
   await openTab('Account');
@@ -160,7 +160,7 @@ it('does not continue a dismissed action after an upgrade from Account', async (
 });
 
 it('continues on return from Terms if Pro arrived while they were open', async () => {
-  const services = await launchApp();
+  const services = await renderHome();
   await pressControl('radio', /^Long/);
   await pressControl('link', 'Terms of use');
   await setBillingState(services, 'pro');
@@ -172,7 +172,7 @@ it('continues on return from Terms if Pro arrived while they were open', async (
 });
 
 it("continues Generating's Retry into the editor, whose Back leads to Home", async () => {
-  const { generation } = await launchApp();
+  const { generation } = await renderHome();
   generation.generateSlides.mockRejectedValueOnce(new GenerationError('dailyLimit', 'HTTP 429'));
   await submitTopic();
   await pressButton('Retry');
@@ -189,7 +189,7 @@ it.each([
   ['free', 1, '1 free today'],
   ['pro', 49, '1 left today'],
 ])('lets a %s user generate after %i generations', async (billingState, generationsUsed, label) => {
-  const { generation } = await launchApp({ billingState, generationsUsed });
+  const { generation } = await renderHome({ billingState, generationsUsed });
   await screen.findByText(label);
 
   await submitTopic();
@@ -198,7 +198,7 @@ it.each([
 });
 
 it('shows "Daily limit reached" to a Pro user at 50, and sends no request', async () => {
-  const { generation } = await launchApp({ billingState: 'pro', generationsUsed: 50 });
+  const { generation } = await renderHome({ billingState: 'pro', generationsUsed: 50 });
   await screen.findByText('0 left today');
 
   await submitTopic();

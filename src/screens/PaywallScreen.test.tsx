@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {  screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, pressControl } from '@/testing/renderApp';
-import { launchApp, setBillingState } from '@/testing/subscriptionSteps';
+import { openTab, pressButton, pressButtonTwice, pressControl, renderHome } from '@/testing/renderApp';
+import { setBillingState } from '@/testing/systemEvents';
 
 async function renderPaywall(billingState) {
-  const services = await launchApp({ billingState });
+  const services = await renderHome({ billingState });
   await openTab('Account');
   await pressButton('Upgrade to Pro');
   return services;
@@ -24,7 +24,7 @@ it('shows the three benefits and the fair-use cap', async () => {
 });
 
 it("shows the store's price and period with the renewal terms", async () => {
-  const { billing } = await launchApp();
+  const { billing } = await renderHome();
   jest.spyOn(billing, 'getProduct').mockResolvedValue({ price: '¥9,800', billingPeriod: 'P1Y' });
 
   await pressControl('radio', /^Long/);
@@ -110,12 +110,8 @@ it('suggests Restore when the store does not confirm a purchase', async () => {
 it('starts one purchase for a double tap on Subscribe', async () => {
   const { billing } = await renderPaywall('free');
   jest.spyOn(billing, 'purchase');
-  const button = getButton('Subscribe');
-
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  
+  await pressButtonTwice('Subscribe');
 
   expect(billing.purchase).toHaveBeenCalledTimes(1);
 });

@@ -2,15 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { buildDeck, buildSlide } from '@/testing/builders';
+import { failNextQuery } from '@/testing/databaseFaults';
 import { buildTitledDocument } from '@/testing/deckDocuments';
 import { pressButton } from '@/testing/renderApp';
-import { failNextQuery, renderMyDecks } from '@/testing/renderMyDecks';
+import { openDeck, renderMyDecks } from '@/testing/renderMyDecks';
+import { advanceTime } from '@/testing/systemEvents';
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 async function openEditor(document = buildTitledDocument('Pitch')) {
   const services = await renderMyDecks([document]);
-  await pressButton(/, \d+ slides?, /);
+  await openDeck(document.deck);
   await screen.findByRole('button', { name: 'Present' });
   return services;
 }
@@ -25,10 +27,6 @@ async function renderPresenter(document) {
 function pressHardwareBack() {
   const [, handleBack] = addBackListener.mock.lastCall;
   return act(async () => handleBack());
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 beforeEach(() => jest.useFakeTimers());

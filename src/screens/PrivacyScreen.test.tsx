@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/testing/renderApp';
-import { launchApp } from '@/testing/subscriptionSteps';
+import { pressControl, renderHome } from '@/testing/renderApp';
 
 import openApiDocument from '../../server/openapi.json';
 
@@ -18,7 +17,7 @@ const DISCLOSURES = {
 it('discloses every field and header of POST /generate', async () => {
   const fieldNames = Object.keys(openApiDocument.components.schemas.GenerateRequest.properties);
   const headerNames = openApiDocument.paths['/generate'].post.parameters.map(({ name }) => name);
-  await launchApp();
+  await renderHome();
 
   await pressControl('link', /Privacy$/);
 

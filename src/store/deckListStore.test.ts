@@ -1,8 +1,7 @@
-import { initializeDatabase } from '@/database/database';
-import { DeckRepository } from '@/database/deckRepository';
 import { buildDeck, buildSlide } from '@/testing/builders';
+import { failNextTransaction } from '@/testing/databaseFaults';
 import { buildNumberedDocuments, buildTitledDocument } from '@/testing/deckDocuments';
-import { createTestServices, failNextTransaction } from '@/testing/testServices';
+import { createTestServices, openDeckRepository } from '@/testing/testServices';
 
 import { createDeckListStore } from './deckListStore';
 
@@ -12,7 +11,7 @@ let store;
 
 async function loadStore(documents) {
   services = await createTestServices({ documents });
-  repository = new DeckRepository(await initializeDatabase(await services.openDatabase()));
+  repository = await openDeckRepository(services);
   store = createDeckListStore(repository, services);
   await store.getState().loadDecks();
   return store.getState();

@@ -1,12 +1,12 @@
 import { array, assert, asyncProperty, boolean, scheduler } from 'fast-check';
 
-import { createTestServices, failNextTransaction } from '@/testing/testServices';
+import { failNextTransaction } from '@/testing/databaseFaults';
+import { createTestServices } from '@/testing/testServices';
 
 import { loadAppContainer } from './appContainer';
 
-async function loadReminderStore(permission = 'granted') {
-  const services = await createTestServices();
-  services.reminders.stateStore.setState({ permission });
+async function loadReminderStore(reminderPermission = 'granted') {
+  const services = await createTestServices({ reminderPermission });
   const { reminderStore } = await loadAppContainer(services);
   const countPendingReminders = () =>
     services.reminders.stateStore.getState().pendingReminders.length;

@@ -1,4 +1,5 @@
-import { createTestServices, failNextTransaction } from '@/testing/testServices';
+import { failNextTransaction } from '@/testing/databaseFaults';
+import { createTestServices } from '@/testing/testServices';
 
 import { loadAppContainer } from './appContainer';
 

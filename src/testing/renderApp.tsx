@@ -2,6 +2,8 @@ import { act, configure, fireEvent, renderAsync, screen } from '@testing-library
 
 import { createApp } from '@/App';
 
+import { createTestServices } from './testServices';
+
 configure({ asyncUtilTimeout: 20_000 });
 
 /** react-native-draggable-flatlist reads this deprecated whenever its keys change. */
@@ -14,11 +16,23 @@ function ignoreInteractionManagerWarning() {
 
 beforeAll(ignoreInteractionManagerWarning);
 
-/** Launches the whole app on `services`, and waits for Home. */
-export async function renderApp(services) {
+/** Renders the whole app on `services`, without waiting for a screen. */
+export async function mountApp(services) {
   const App = createApp(services);
   await renderAsync(<App />);
+}
+
+/** Renders the whole app on `services`, and waits for Home. */
+export async function renderApp(services) {
+  await mountApp(services);
   await screen.findByLabelText('Topic');
+}
+
+/** Like `renderApp`, on new services that it creates from `serviceOptions` and returns. */
+export async function renderHome(serviceOptions) {
+  const services = await createTestServices(serviceOptions);
+  await renderApp(services);
+  return services;
 }
 
 /** Waits for the control with this role and accessible name, presses it and flushes updates. */
@@ -31,6 +45,15 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Both presses arrive before React renders again. */
+export async function pressButtonTwice(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export function openTab(name) {
   return pressButton(new RegExp(`^${name}, tab`));
 }
@@ -38,4 +61,9 @@ export function openTab(name) {
 export async function changeText(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function submitTopic() {
+  await changeText('Topic', 'How volcanoes work');
+  await pressButton('Generate');
 }

@@ -1,17 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { initializeDatabase } from '@/database/database';
-import { DeckRepository } from '@/database/deckRepository';
+
 
 import { buildDeck, buildSlide } from './builders';
 import { changeText, openTab, pressButton, renderApp } from './renderApp';
-import { createTestServices } from './testServices';
+import { openDeck } from './renderMyDecks';
+import { createTestServices, openDeckRepository } from './testServices';
 
-/** Opens a deck of `slides` from My Decks. `loadStored` reads it back from the database. */
+/** Opens a deck of `slides` from My Decks. `loadStoredDocument` reads it back from the database. */
 export async function renderEditor({ slides = [buildSlide()], ...serviceOptions } = {}) {
   const deck = buildDeck();
   const services = await createTestServices({ ...serviceOptions, documents: [{ deck, slides }] });
-  const repository = new DeckRepository(await initializeDatabase(await services.openDatabase()));
+  const repository = await openDeckRepository(services);
   for (const { photoUri } of slides) {
     if (photoUri) await services.photoFiles.importFile('file:///original.jpg', photoUri);
   }
@@ -20,11 +20,7 @@ export async function renderEditor({ slides = [buildSlide()], ...serviceOptions 
   await openTab('My Decks');
   await openDeck(deck);
   await screen.findByRole('button', { name: 'Export' });
-  return { deck, services, loadStored: () => repository.loadDocument(deck.id) };
-}
-
-export function openDeck(deck) {
-  return pressButton(new RegExp(`^${deck.title}, `));
+  return { deck, services, loadStoredDocument: () => repository.loadDocument(deck.id) };
 }
 
 /** Taps the text whose input has the accessible name `label`. */
@@ -42,10 +38,3 @@ export function fireInputEvent(label, eventName, nativeEvent = {}) {
   return act(async () => fireEvent(input, eventName, { nativeEvent, preventDefault() {} }));
 }
 
-export async function pressButtonTwice(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-}

@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, renderApp } from './renderApp';
-import { createTestServices } from './testServices';
+import { openTab, pressButton, renderHome } from './renderApp';
 
 export async function renderMyDecks(documents, options) {
-  const services = await createTestServices({ documents, ...options });
-  await renderApp(services);
+  const services = await renderHome({ documents, ...options });
   await openTab('My Decks');
   return services;
+}
+
+export function openDeck(deck) {
+  return pressButton(new RegExp(`^${deck.title}, `));
 }
 
 export function getDeckTitles() {
@@ -21,8 +23,3 @@ export async function selectMenuItem(title, label) {
   await pressButton(label);
 }
 
-export async function failNextQuery(services) {
-  jest
-    .spyOn(await services.openDatabase(), 'getAllAsync')
-    .mockRejectedValueOnce(new Error('disk I/O error'));
-}

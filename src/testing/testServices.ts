@@ -36,12 +36,15 @@ export async function createTestServices({
   billingState = 'free',
   documents = [],
   generationsUsed = 0,
+  reminderPermission = 'undetermined',
 } = {}) {
   const connection = await openSqlJsConnection();
   const database = await initializeDatabase(connection);
   for (const document of documents) await new DeckRepository(database).saveDocument(document);
   const date = formatLocalDate(new Date());
   await new UsageRepository(database).saveCounter({ date, generationsUsed });
+  const reminders = new FakeReminders();
+  reminders.stateStore.setState({ permission: reminderPermission });
 
   return {
     openDatabase: jest.fn(async () => connection),
@@ -53,7 +56,7 @@ export async function createTestServices({
     },
     network: createFakeNetwork(),
     billing: new FakeBilling('test-subscription', billingState),
-    reminders: new FakeReminders(),
+    reminders,
     links: { openUrl: jest.fn(async () => {}), openAppSettings: jest.fn(async () => {}) },
     backButton: deviceBackButton,
     display: { lockOrientation: jest.fn(async () => {}), setKeepAwake: jest.fn(async () => {}) },
@@ -69,9 +72,6 @@ export async function createTestServices({
   };
 }
 
-/** Makes the next database transaction reject, as it does when the device's storage is full. */
-export async function failNextTransaction(services) {
-  jest
-    .spyOn(await services.openDatabase(), 'withTransactionAsync')
-    .mockRejectedValueOnce(new Error('database or disk is full'));
+export async function openDeckRepository(services) {
+  return new DeckRepository(await initializeDatabase(await services.openDatabase()));
 }

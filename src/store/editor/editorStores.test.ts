@@ -3,6 +3,8 @@ import * as fc from 'fast-check';
 import { DECK_STYLES, SLIDE_LAYOUTS } from '@/deck/types';
 import { loadAppContainer } from '@/store/appContainer';
 import { buildDeck, buildSlide } from '@/testing/builders';
+import { failAllTransactions } from '@/testing/databaseFaults';
+import { changeText } from '@/testing/renderApp';
 import { createTestServices } from '@/testing/testServices';
 
 import { loadEditorStores } from './editorStores';
@@ -126,11 +128,9 @@ async function launchEditor(services, deckId) {
 async function saveWithFailure(editor, services) {
   // This read waits for the queued background writes, which would log the failure.
   await editor.loadStoredDocument();
-  const transactionSpy = jest
-    .spyOn(await services.openDatabase(), 'withTransactionAsync')
-    .mockRejectedValue(new Error('database or disk is full'));
+  const restoreTransactions = await failAllTransactions(services);
   await editor.saveChanges();
-  transactionSpy.mockRestore();
+  restoreTransactions();
 }
 
 async function saveAndCompare(editor) {

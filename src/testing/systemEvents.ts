@@ -1,19 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { changeText, pressButton, renderApp } from './renderApp';
-import { createTestServices } from './testServices';
-
-export async function launchApp(options) {
-  const services = await createTestServices(options);
-  await renderApp(services);
-  return services;
-}
-
-export async function submitTopic() {
-  await changeText('Topic', 'How volcanoes work');
-  await pressButton('Generate');
-}
 
 export async function setBillingState(services, billingState) {
   await act(async () => services.billing.stateStore.setState(billingState));

@@ -67,6 +67,16 @@ export class DeckRepository {
     return { deck, slides: await querySlides(this.database, deckId) };
   }
 
+  /** Returns the last edited deck on `topic` whose first generation has not succeeded. */
+  async findUnfinishedDeck(topic: string): Promise<Deck | null> {
+    const [deck] = await this.database.queryRows<Deck>(
+      `SELECT ${DECK_COLUMNS.join()} FROM decks WHERE topic = ? AND status != 'ready'
+        ORDER BY updatedAt DESC LIMIT 1`,
+      topic
+    );
+    return deck ?? null;
+  }
+
   async loadFirstSlide(deckId: string): Promise<Slide | null> {
     const [slide] = await querySlides(this.database, deckId, 1);
     return slide ?? null;

@@ -4,9 +4,8 @@ import { Keyboard } from 'react-native';
 import { convertTopicToTitle, createPendingDeck, createTopicSlide } from '@/deck/generatedDeck';
 import type { LanguageCode } from '@/deck/languages';
 import { isProLength } from '@/deck/quota';
-import type { Deck, DeckAppearance, DeckLength, DeckStyle, SlideContent } from '@/deck/types';
-import { createInitialJob } from '@/store/generationJobs';
-import type { GenerationState } from '@/store/generationStore';
+import type { DeckAppearance, DeckLength, DeckStyle, SlideContent } from '@/deck/types';
+import { createInitialJob, createRetryJob } from '@/store/generationJobs';
 import { DEFAULT_ACCENT_HEX } from '@/theme';
 import { topicSchema } from '@/validation/inputSchemas';
 
@@ -35,7 +34,7 @@ interface DeckForm {
   setLanguage(language: LanguageCode): void;
   setAccentHex(accentHex: string): void;
   selectLength(length: DeckLength): void;
-  generateDeck(): void;
+  generateDeck(): Promise<void>;
 }
 
 /** Like `useState`, but the value is reset whenever `defaultValue` changes. */
@@ -47,11 +46,6 @@ function useStateWithDefault<Value>(defaultValue: Value): [Value, (value: Value)
     setValue(defaultValue);
   }
   return [value, setValue];
-}
-
-function findFailedDeckId({ status, job }: GenerationState, topic: string): string | null {
-  const isMatch = status === 'failed' && job?.deck.topic === topic && !job.isRegeneration;
-  return isMatch ? job.deck.id : null;
 }
 
 export function useDeckForm(): DeckForm {
@@ -81,7 +75,8 @@ export function useDeckForm(): DeckForm {
   useEffect(
     () =>
       generationStore.subscribe(({ status, job }) => {
-        if (status === 'succeeded' && job?.deck.topic === topic) setTopicText('');
+        const isNewDeck = status === 'succeeded' && job !== null && !job.isRegeneration;
+        if (isNewDeck && job.deck.topic === topic) setTopicText('');
       }),
     [generationStore, topic]
   );
@@ -94,15 +89,18 @@ export function useDeckForm(): DeckForm {
     [requirePro]
   );
 
-  function generateDeck(): void {
+  async function generateDeck(): Promise<void> {
     if (!topic) return;
     Keyboard.dismiss();
     const options = { topic, language, style, length, accentHex };
-    const deck = createPendingDeck(options, services.createId(), new Date());
-    const failedDeckId = findFailedDeckId(generationStore.getState(), topic);
-    // Repeating a topic that has just failed continues that deck instead of listing a second one.
-    const jobDeck: Deck = failedDeckId ? { ...deck, id: failedDeckId, status: 'failed' } : deck;
-    startGeneration(createInitialJob(jobDeck, deckRepository));
+    // Repeating the topic of a failed deck continues that deck instead of listing a second one.
+    const failedDeck = await deckRepository.findUnfinishedDeck(topic).catch(() => null);
+    if (failedDeck) {
+      startGeneration(createRetryJob({ ...failedDeck, ...options }, deckRepository));
+    } else {
+      const deck = createPendingDeck(options, services.createId(), new Date());
+      startGeneration(createInitialJob(deck, deckRepository));
+    }
   }
 
   return {

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { GenerationError } from '@/api/generationError';
 import { buildSlide } from '@/testing/builders';
 import { failNextQuery } from '@/testing/databaseFaults';
-import { changeText, pressButton, pressButtonTwice, pressControl } from '@/testing/renderApp';
+import { changeText, openTab, pressButton, pressButtonTwice, pressControl } from '@/testing/renderApp';
 import { renderEditor } from '@/testing/renderEditor';
 import { openDeck } from '@/testing/renderMyDecks';
 
@@ -138,6 +138,21 @@ describe('Regenerate', () => {
 
     expect(await screen.findByText('Slide 1 of 6')).toBeOnTheScreen();
     expect((await loadStoredDocument()).deck).toMatchObject({ title: deck.title, generationCount: 2 });
+  });
+
+  it('retains the same topic typed on Home', async () => {
+    const { deck } = await renderEditor();
+    await pressButton('Back');
+    await openTab('Home');
+    await changeText('Topic', deck.topic);
+    await openTab('My Decks');
+    await openDeck(deck);
+
+    await regenerateDeck();
+    await screen.findByText('Slide 1 of 6');
+
+    const topicInput = screen.getByLabelText('Topic', { includeHiddenElements: true });
+    expect(topicInput).toHaveDisplayValue(deck.topic);
   });
 
   it('can be undone', async () => {

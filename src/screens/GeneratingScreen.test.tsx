@@ -3,8 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { GenerationError } from '@/api/generationError';
 import { buildGeneratedSlides } from '@/testing/builders';
 import { failNextTransaction } from '@/testing/databaseFaults';
-import { changeText, pressButton, pressButtonTwice, renderApp } from '@/testing/renderApp';
-import { createTestServices } from '@/testing/testServices';
+import { changeText, openTab, pressButton, pressButtonTwice, pressControl, renderApp } from '@/testing/renderApp';
+import { confirmDeletion, selectMenuItem, submitRename } from '@/testing/renderMyDecks';
+import { createTestServices, openDeckRepository } from '@/testing/testServices';
 
 const TOPIC = 'How volcanoes form';
 const SLIDES = buildGeneratedSlides(10);
@@ -176,16 +177,6 @@ describe('failure', () => {
     expect(await queryStoredDecks()).toEqual([{ status: 'ready', slideCount: 10 }]);
   });
 
-  it('completes the same deck when its topic is generated again from Home', async () => {
-    await rejectRequest('server');
-    await pressButton('Back');
-
-    await pressButton('Generate');
-    await resolveRequest();
-
-    expect(await queryStoredDecks()).toEqual([{ status: 'ready', slideCount: 10 }]);
-  });
-
   it('retries a failed write without a second request', async () => {
     await failNextTransaction(services);
     await resolveRequest();
@@ -203,5 +194,67 @@ describe('failure', () => {
     await waitFor(async () =>
       expect(await queryStoredDecks()).toEqual([{ status: 'failed', slideCount: 0 }])
     );
+  });
+});
+
+describe('the topic of a failed deck, generated again from Home', () => {
+  async function generateFromHome() {
+    await openTab('Home');
+    await pressButton('Generate');
+  }
+
+  beforeEach(async () => {
+    await pressButton('Generate');
+    await rejectRequest('server');
+    await pressButton('Back');
+  });
+
+  it('completes the same deck', async () => {
+    await generateFromHome();
+    await resolveRequest();
+
+    expect(await queryStoredDecks()).toEqual([{ status: 'ready', slideCount: 10 }]);
+  });
+
+  it('completes the same deck after a cancelled attempt', async () => {
+    await generateFromHome();
+    await pressButton('Cancel');
+
+    await generateFromHome();
+    await resolveRequest();
+
+    expect(await queryStoredDecks()).toEqual([{ status: 'ready', slideCount: 10 }]);
+  });
+
+  it('uses the options that are now selected', async () => {
+    await pressControl('radio', 'Editorial');
+
+    await generateFromHome();
+
+    expect(pendingRequests.at(-1).body.style).toBe('editorial');
+  });
+
+  it('retains a title given in My Decks', async () => {
+    await openTab('My Decks');
+    await submitRename(TOPIC, 'Geography lesson');
+
+    await generateFromHome();
+    await resolveRequest();
+
+    const repository = await openDeckRepository(services);
+    expect(await repository.listDecks('', 10)).toMatchObject([
+      { title: 'Geography lesson', status: 'ready' },
+    ]);
+  });
+
+  it('stores nothing on Cancel if that deck was deleted', async () => {
+    await openTab('My Decks');
+    await selectMenuItem(TOPIC, 'Delete');
+    await confirmDeletion();
+
+    await generateFromHome();
+    await pressButton('Cancel');
+
+    expect(await queryStoredDecks()).toEqual([]);
   });
 });

@@ -1,15 +1,10 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { failNextQuery, failNextTransaction } from '@/testing/databaseFaults';
 import { buildFailedDocument, buildNumberedDocuments, buildTitledDocument } from '@/testing/deckDocuments';
-import { changeText, openTab, pressButton, renderApp } from '@/testing/renderApp';
-import { getDeckTitles, renderMyDecks, selectMenuItem } from '@/testing/renderMyDecks';
-import { createTestServices } from '@/testing/testServices';
-
-async function confirmDeletion() {
-  const dialog = within(screen.getByLabelText('Delete this deck?'));
-  await act(async () => fireEvent.press(dialog.getByRole('button', { name: 'Delete' })));
-}
+import { changeText, openTab, pressButton, renderApp, renderHome } from '@/testing/renderApp';
+import { confirmDeletion, getDeckTitles, renderMyDecks, selectMenuItem } from '@/testing/renderMyDecks';
+import { createTestServices, openDeckRepository } from '@/testing/testServices';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -63,6 +58,19 @@ describe('list', () => {
 
     const [[{ body }]] = services.generation.generateSlides.mock.calls;
     expect(body).toMatchObject({ topic: 'Volcanoes', language: 'es', style: 'bold' });
+  });
+
+  it('retains a deck that could not be marked failed when its retry is cancelled', async () => {
+    const services = await renderHome();
+    const repository = await openDeckRepository(services);
+    await repository.saveDocument(buildFailedDocument('Volcanoes', { status: 'generating' }));
+    services.generation.generateSlides.mockReturnValue(new Promise(() => {}));
+    await openTab('My Decks');
+    await pressButton('Retry Volcanoes');
+
+    await pressButton('Cancel');
+
+    expect(getDeckTitles()).toEqual(['Volcanoes']);
   });
 });
 

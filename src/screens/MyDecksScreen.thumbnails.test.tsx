@@ -5,8 +5,8 @@ import { captureRef } from 'react-native-view-shot';
 import { DeckRepository } from '@/database/deckRepository';
 import { buildDeck, buildSlide } from '@/testing/builders';
 import { buildNumberedDocuments, buildTitledDocument } from '@/testing/deckDocuments';
-import { changeText, openTab, pressButton } from '@/testing/renderApp';
-import { renderMyDecks, selectMenuItem } from '@/testing/renderMyDecks';
+import { openTab } from '@/testing/renderApp';
+import { renderMyDecks, submitRename } from '@/testing/renderMyDecks';
 import { advanceTime } from '@/testing/systemEvents';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -118,9 +118,7 @@ it('requests another image after an edit', async () => {
   const getSource = () => screen.getByTestId('cached-thumbnail', INCLUDE_HIDDEN).props.source;
   const staleSource = getSource();
 
-  await selectMenuItem('Pitch', 'Rename');
-  await changeText('Deck title', 'Seed round');
-  await pressButton('Save');
+  await submitRename('Pitch', 'Seed round');
 
   expect(getSource()).not.toEqual(staleSource);
 });

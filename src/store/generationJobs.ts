@@ -33,6 +33,11 @@ export function createInitialJob(deck: Deck, deckRepository: DeckRepository): Ge
   };
 }
 
+/** Returns the job for a `deck` that My Decks lists as failed, whatever its stored `status`. */
+export function createRetryJob(deck: Deck, deckRepository: DeckRepository): GenerationJob {
+  return createInitialJob({ ...deck, status: 'failed' }, deckRepository);
+}
+
 /** Returns a job that stores nothing itself, so a failure leaves the existing slides intact. */
 export function createRegenerationJob(
   deck: Deck,

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { openTab, pressButton, renderHome } from './renderApp';
+import { changeText, openTab, pressButton, renderHome } from './renderApp';
 
 export async function renderMyDecks(documents, options) {
   const services = await renderHome({ documents, ...options });
@@ -23,3 +23,13 @@ export async function selectMenuItem(title, label) {
   await pressButton(label);
 }
 
+export async function submitRename(title, newTitle) {
+  await selectMenuItem(title, 'Rename');
+  await changeText('Deck title', newTitle);
+  await pressButton('Save');
+}
+
+export async function confirmDeletion() {
+  const dialog = within(screen.getByLabelText('Delete this deck?'));
+  await act(async () => fireEvent.press(dialog.getByRole('button', { name: 'Delete' })));
+}

@@ -8,7 +8,7 @@ import { useStartExport } from '@/hooks/useStartExport';
 import { useStartGeneration } from '@/hooks/useStartGeneration';
 import type { ExportFormat } from '@/services/exportFiles';
 import type { DeckListState } from '@/store/deckListStore';
-import { createInitialJob } from '@/store/generationJobs';
+import { createRetryJob } from '@/store/generationJobs';
 
 type DeckOverlay = 'menu' | 'rename' | 'delete';
 
@@ -61,7 +61,7 @@ export function useMyDecks(): MyDecks {
         case 'open':
           return navigation.navigate('Editor', { deckId: deck.id });
         case 'retry':
-          return startGeneration(createInitialJob(deck, deckRepository));
+          return startGeneration(createRetryJob(deck, deckRepository));
         case 'pdf':
         case 'pptx':
           return startExport(deck.id, action);

@@ -176,6 +176,17 @@ describe('interruption', () => {
     expect(await failure).toEqual(['timeout', 60_000]);
   });
 
+  it('sends no request for a signal that is already aborted', async () => {
+    const controller = new AbortController();
+    controller.abort();
+    const fetch = jest.fn(async () => buildStreamResponse());
+
+    const generation = generateSlides(fetch, { signal: controller.signal });
+
+    await expect(generation).rejects.toMatchObject({ type: 'network' });
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
   it('closes the connection when the caller aborts', async () => {
     const controller = new AbortController();
     const fetch = createHangingFetch();

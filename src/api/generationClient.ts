@@ -38,8 +38,10 @@ async function streamSlides(
     parseAs: 'stream',
     signal: request.signal,
   });
-  if (response.status === 500)
+  // An unhandled server error has code `unavailable`, whose message also blames the app store.
+  if (response.status === 500) {
     throw new GenerationError('server', 'The server returned status 500');
+  }
   if (!response.ok) throw convertErrorResponse(error);
 
   const contentType = response.headers.get('Content-Type');
@@ -49,11 +51,18 @@ async function streamSlides(
   return readGenerationStream(data, SLIDE_COUNTS[request.body.length], request.onProgress);
 }
 
+function createAbortError(): GenerationError {
+  return new GenerationError('network', 'The request was aborted');
+}
+
 async function runAttempt(
   api: Client<paths>,
   request: GenerationRequest,
   timeoutMs: number
 ): Promise<SlideContent[]> {
+  // A signal that is already aborted dispatches no `abort` event.
+  if (request.signal.aborted) throw createAbortError();
+
   const attemptController = new AbortController();
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
@@ -63,7 +72,7 @@ async function runAttempt(
       () => reject(new GenerationError('timeout', `No complete response in ${timeoutMs} ms`)),
       timeoutMs
     );
-    request.signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
+    request.signal.addEventListener('abort', () => reject(createAbortError()));
   });
 
   try {

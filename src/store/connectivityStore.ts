@@ -11,9 +11,21 @@ export interface ConnectivityState {
 export type ConnectivityStore = StoreApi<ConnectivityState>;
 
 export function createConnectivityStore(network: NetworkService): ConnectivityStore {
+  // A slow check must not overwrite an event that arrived while it was pending.
+  let eventCount = 0;
+
   return createStore<ConnectivityState>((set) => ({
     isOnline: true,
-    setOnline: (isOnline) => set({ isOnline }),
-    refreshOnline: async () => set({ isOnline: await network.checkOnline() }),
+
+    setOnline(isOnline) {
+      eventCount += 1;
+      set({ isOnline });
+    },
+
+    async refreshOnline() {
+      const initialEventCount = eventCount;
+      const isOnline = await network.checkOnline();
+      if (initialEventCount === eventCount) set({ isOnline });
+    },
   }));
 }

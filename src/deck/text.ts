@@ -17,6 +17,11 @@ export function normalizeLine(text: string): string {
     .trim();
 }
 
+/** Ignores spaces and format characters, such as the zero-width space and direction marks. */
+export function hasVisibleCharacter(text: string): boolean {
+  return /[^\s\p{Cf}]/u.test(text);
+}
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }

@@ -12,6 +12,7 @@ describe('topicSchema', () => {
   it.each([
     ['   ', 'Your topic needs at least 3 characters.'],
     [' ab ', 'Your topic needs at least 3 characters.'],
+    ['\u200B\u200E\u2060', 'Your topic needs at least 3 characters.'],
     ['a'.repeat(201), 'Shorten your topic to 200 characters.'],
   ])('rejects %j with the reason', (topic, expectedMessage) => {
     expect(topicSchema.safeParse(topic).error.issues[0].message).toBe(expectedMessage);

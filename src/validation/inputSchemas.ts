@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { MIN_TOPIC_LENGTH, TEXT_LIMITS } from '@/deck/limits';
-import { countCodePoints, normalizeLine } from '@/deck/text';
+import { countCodePoints, hasVisibleCharacter, normalizeLine } from '@/deck/text';
 
 export const topicSchema = z
   .string()
   .overwrite(normalizeLine)
   .refine(
-    (topic) => countCodePoints(topic) >= MIN_TOPIC_LENGTH,
+    (topic) => hasVisibleCharacter(topic) && countCodePoints(topic) >= MIN_TOPIC_LENGTH,
     `Your topic needs at least ${MIN_TOPIC_LENGTH} characters.`
   )
   .refine(

@@ -26,12 +26,13 @@ describe('writePptx', () => {
     expect(new File(file.uri).name).toBe('100% growth #1.pptx');
   });
 
-  it('replaces the previous export of the same deck', async () => {
-    await writeSampleFile([1, 2, 3]);
+  it('writes two exports of the same name to separate files', async () => {
+    const firstFile = await writeSampleFile([1, 2, 3]);
 
-    const file = await writeSampleFile([4]);
+    const secondFile = await writeSampleFile([4]);
 
-    expect(await readBytes(file.uri)).toEqual([4]);
+    expect(await readBytes(firstFile.uri)).toEqual([1, 2, 3]);
+    expect(await readBytes(secondFile.uri)).toEqual([4]);
   });
 });
 

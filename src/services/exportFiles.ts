@@ -38,14 +38,6 @@ function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
-function createExportFile(fileName: string): File {
-  const directory = getExportDirectory();
-  directory.create({ idempotent: true });
-  const file = new File(directory, fileName);
-  file.create({ overwrite: true });
-  return file;
-}
-
 function isPickerCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
 }
@@ -63,6 +55,18 @@ async function saveToPickedDirectory(file: ExportFile): Promise<boolean> {
 }
 
 export function createExportFileService(platform: PlatformOSType): ExportFileService {
+  let exportCount = 0;
+
+  /** Uses a new directory, because another app may still be reading a file of the same name. */
+  function createExportFile(fileName: string): File {
+    exportCount += 1;
+    const directory = new Directory(getExportDirectory(), String(exportCount));
+    directory.create({ idempotent: true, intermediates: true });
+    const file = new File(directory, fileName);
+    file.create({ overwrite: true });
+    return file;
+  }
+
   return {
     async writePptx(fileName, bytes) {
       const destination = createExportFile(fileName);

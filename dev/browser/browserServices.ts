@@ -1,5 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 import { deviceLinks } from '@/services/links';
+import { devicePhotos } from '@/services/photos';
 import { fontAssets } from '@/theme/fonts';
 import { Asset } from 'expo-asset';
 
@@ -21,6 +22,7 @@ export async function loadBrowserServices(): Promise<Partial<AppServices>> {
     },
     backButton: createBrowserBackButton(),
     display: { lockOrientation: async () => undefined, setKeepAwake: async () => undefined },
+    photos: { ...devicePhotos, deleteTemporaryFiles: async () => undefined },
     photoFiles: await loadBrowserFileStorage('photos'),
     thumbnailFiles: await loadBrowserFileStorage('thumbnails'),
     exportFiles: browserExportFiles,

@@ -1,7 +1,7 @@
 import {  screen, waitFor } from '@testing-library/react-native';
 
 import { buildSlide } from '@/testing/builders';
-import { mountApp, pressButton, pressButtonTwice } from '@/testing/renderApp';
+import { mountApp, pressButton, pressButtonTwice, renderHome } from '@/testing/renderApp';
 import { renderEditor } from '@/testing/renderEditor';
 
 jest.useFakeTimers();
@@ -128,15 +128,38 @@ it('keeps a photo file that a duplicated slide still uses', async () => {
   expect(await services.photoFiles.listFileNames()).toEqual(['old.jpg']);
 });
 
-it('continues with the crop after Android destroyed the app during the pick', async () => {
-  const { services, loadStoredDocument } = await renderPhotoSlide();
-  services.photos.pickImage.mockReturnValue(new Promise(() => {}));
-  await openPicker('Take a photo');
-  await screen.unmountAsync();
-  services.photos.getInterruptedPick.mockResolvedValue('file:///camera.jpg');
-  await mountApp(services);
-  await pressButton('Use photo');
+it('deletes temporary photo files at launch', async () => {
+  const { photos } = await renderHome();
 
-  expect(services.photos.decodeImage).toHaveBeenCalledWith('file:///camera.jpg');
-  expect((await loadStoredDocument()).slides[0].photoUri).toMatch(/\.jpg$/);
+  await waitFor(() => expect(photos.deleteTemporaryFiles).toHaveBeenCalledTimes(1));
+});
+
+describe('after Android destroyed the app during a pick', () => {
+  async function restartDuringPick(services) {
+    services.photos.pickImage.mockReturnValue(new Promise(() => {}));
+    await openPicker('Take a photo');
+    await screen.unmountAsync();
+    services.photos.getInterruptedPick.mockResolvedValue('file:///camera.jpg');
+    await mountApp(services);
+  }
+
+  it('continues with the crop', async () => {
+    const { services, loadStoredDocument } = await renderPhotoSlide();
+    await restartDuringPick(services);
+
+    await pressButton('Use photo');
+
+    expect(services.photos.decodeImage).toHaveBeenCalledWith('file:///camera.jpg');
+    expect((await loadStoredDocument()).slides[0].photoUri).toMatch(/\.jpg$/);
+  });
+
+  it('retains the temporary file of that pick', async () => {
+    const { services } = await renderPhotoSlide();
+    services.photos.deleteTemporaryFiles.mockClear();
+
+    await restartDuringPick(services);
+    await screen.findByRole('button', { name: 'Use photo' });
+
+    expect(services.photos.deleteTemporaryFiles).not.toHaveBeenCalled();
+  });
 });

@@ -5,6 +5,8 @@ import type { PlatformOSType } from 'react-native';
 
 import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
 
+import { deleteCacheDirectories } from './fileStorage';
+
 export type ExportFormat = 'pptx' | 'pdf';
 
 export interface ExportFile {
@@ -26,6 +28,8 @@ export interface ExportFileService {
   deleteAllFiles(): Promise<void>;
 }
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+
 const FILE_TYPES: Record<ExportFormat, { mimeType: string; UTI: string }> = {
   pptx: {
     mimeType: 'application/vnd.openxmlformats-officedocument.presentationml.presentation',
@@ -33,10 +37,6 @@ const FILE_TYPES: Record<ExportFormat, { mimeType: string; UTI: string }> = {
   },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
 };
-
-function getExportDirectory(): Directory {
-  return new Directory(Paths.cache, 'exports');
-}
 
 function isPickerCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
@@ -60,7 +60,7 @@ export function createExportFileService(platform: PlatformOSType): ExportFileSer
   /** Uses a new directory, because another app may still be reading a file of the same name. */
   function createExportFile(fileName: string): File {
     exportCount += 1;
-    const directory = new Directory(getExportDirectory(), String(exportCount));
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, String(exportCount));
     directory.create({ idempotent: true, intermediates: true });
     const file = new File(directory, fileName);
     file.create({ overwrite: true });
@@ -96,11 +96,7 @@ export function createExportFileService(platform: PlatformOSType): ExportFileSer
 
     saveToDevice: platform === 'android' ? saveToPickedDirectory : undefined,
 
-    async deleteAllFiles() {
-      // expo-print leaves its own copy of each PDF in "Print".
-      for (const directory of [getExportDirectory(), new Directory(Paths.cache, 'Print')]) {
-        if (directory.exists) directory.delete();
-      }
-    },
+    // expo-print leaves its own copy of each PDF in "Print".
+    deleteAllFiles: () => deleteCacheDirectories([EXPORT_DIRECTORY_NAME, 'Print']),
   };
 }

@@ -45,3 +45,10 @@ export function createFileStorage(root: 'document' | 'cache', directoryName: str
     },
   };
 }
+
+export async function deleteCacheDirectories(directoryNames: string[]): Promise<void> {
+  for (const directoryName of directoryNames) {
+    const directory = new Directory(Paths.cache, directoryName);
+    if (directory.exists) directory.delete();
+  }
+}

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { encode } from 'upng-js';
@@ -116,4 +117,17 @@ it('releases the native bitmaps when saving fails', async () => {
   // The picked image and its transparency sample.
   expect(image.release).toHaveBeenCalledTimes(2);
   expect(context.release).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  ['ImagePicker', false],
+  ['ImageManipulator', false],
+  ['thumbnails', true],
+])('after deleteTemporaryFiles, a file in %s exists: %s', async (directoryName, expectedExists) => {
+  const file = new File(Paths.cache, directoryName, 'photo.jpg');
+  file.create({ intermediates: true });
+
+  await devicePhotos.deleteTemporaryFiles();
+
+  expect(file.exists).toBe(expectedExists);
 });

@@ -1,7 +1,7 @@
 import {
   ImageManipulator,
   SaveFormat,
-  type ImageManipulatorContext,
+  
   type ImageRef,
 } from 'expo-image-manipulator';
 import {
@@ -18,7 +18,9 @@ import {
   type ImageSize,
 } from '@/deck/photoCrop';
 
+import { deleteCacheDirectories } from './fileStorage';
 import { hasTransparentPixel } from './pngTransparency';
+import { renderImage } from './renderImage';
 
 /** The largest bitmap edge that every supported GPU can draw. */
 const MAX_SOURCE_EDGE = 4096;
@@ -44,19 +46,8 @@ export interface PhotoService {
   decodeImage(uri: string): Promise<UprightImage>;
   /** Returns an image that is at most `MAX_PHOTO_WIDTH` pixels wide. */
   cropImage(uri: string, rectangle: CropRectangle): Promise<UprightImage>;
-}
-
-/** Native bitmaps take tens of megabytes, so they are released without waiting for the GC. */
-async function renderImage<Result>(
-  context: ImageManipulatorContext,
-  readImage: (image: ImageRef) => Promise<Result>
-): Promise<Result> {
-  try {
-    const image = await context.renderAsync();
-    return await readImage(image).finally(() => image.release());
-  } finally {
-    context.release();
-  }
+  /** Deletes the uncropped copies that picking and decoding leave in the cache. */
+  deleteTemporaryFiles(): Promise<void>;
 }
 
 async function detectTransparency(image: ImageRef): Promise<boolean> {
@@ -110,4 +101,6 @@ export const devicePhotos: PhotoService = {
     }
     return renderImage(context, (image) => saveImage(image, PHOTO_QUALITY));
   },
+
+  deleteTemporaryFiles: () => deleteCacheDirectories(['ImagePicker', 'ImageManipulator']),
 };

@@ -13,7 +13,7 @@ import { PhotoPickRecovery } from './editor/photoPickRecovery';
 import { loadEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createGenerationStore, type GenerationStore } from './generationStore';
 import { createPaywallStore, type PaywallStore } from './paywallStore';
-import { deleteUnreferencedPhotos } from './photoCleanup';
+import { deleteUnreferencedPhotos } from './fileCleanup';
 import { createReminderStore, type ReminderStore } from './reminderStore';
 import { loadSettingsStore, type SettingsStore } from './settingsStore';
 import { createSheetStore, type SheetStore } from './sheetStore';

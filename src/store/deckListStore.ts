@@ -6,7 +6,7 @@ import { copyDocument } from '@/deck/deckCopy';
 import type { AppServices } from '@/services/appServices';
 
 import { runInBackground } from './backgroundTask';
-import { deleteUnreferencedPhotos } from './photoCleanup';
+import { deleteUnreferencedPhotos } from './fileCleanup';
 import { createThumbnailCache, type ThumbnailCache } from './thumbnailCache';
 
 const INITIAL_ROW_LIMIT = 20;
@@ -54,7 +54,7 @@ export function createDeckListStore(
   let rowLimit = INITIAL_ROW_LIMIT;
   let latestRequestId = 0;
 
-  async function deleteUnreferencedFiles(): Promise<void> {
+  async function deleteOrphanedDeckFiles(): Promise<void> {
     await Promise.all([
       deleteUnreferencedPhotos(deckRepository, services.photoFiles),
       thumbnailCache.deleteStaleThumbnails(),
@@ -120,12 +120,12 @@ export function createDeckListStore(
 
     async deleteDeck(deckId) {
       await deckRepository.deleteDeck(deckId);
-      runInBackground('delete unreferenced files', deleteUnreferencedFiles());
+      runInBackground('delete unreferenced files', deleteOrphanedDeckFiles());
     },
 
     async deleteAllDecks() {
       await deckRepository.deleteAllDecks();
-      await Promise.all([get().searchDecks(''), deleteUnreferencedFiles()]);
+      await Promise.all([get().searchDecks(''), deleteOrphanedDeckFiles()]);
     },
   }));
 }

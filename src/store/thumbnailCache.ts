@@ -4,6 +4,8 @@ import Constants from 'expo-constants';
 import type { DeckRepository, DeckRevision } from '@/database/deckRepository';
 import type { FileStorage } from '@/services/fileStorage';
 
+import { deleteUnreferencedFiles } from './fileCleanup';
+
 /** Returns the URI of a temporary image file, or null if there is nothing to store. */
 type CaptureImage = () => Promise<string | null>;
 
@@ -28,12 +30,10 @@ export function createThumbnailCache(
   // A capture blocks the UI thread, so concurrent captures would drop frames.
   const captureMutex = new Mutex();
 
-  async function deleteStaleThumbnails(): Promise<void> {
-    const fileNames = await thumbnailFiles.listFileNames();
-    const currentNames = new Set((await deckRepository.listRevisions()).map(buildFileName));
-    for (const fileName of fileNames) {
-      if (!currentNames.has(fileName)) await thumbnailFiles.deleteFile(fileName);
-    }
+  function deleteStaleThumbnails(): Promise<void> {
+    return deleteUnreferencedFiles(thumbnailFiles, async () =>
+      (await deckRepository.listRevisions()).map(buildFileName)
+    );
   }
 
   return {

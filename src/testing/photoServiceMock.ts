@@ -6,5 +6,6 @@ export function createPhotoServiceMock() {
       .fn()
       .mockResolvedValue({ uri: 'file:///upright.jpg', width: 3000, height: 4000 }),
     cropImage: jest.fn().mockResolvedValue({ uri: 'file:///cropped.jpg', fileExtension: 'jpg' }),
+    deleteTemporaryFiles: jest.fn().mockResolvedValue(),
   };
 }

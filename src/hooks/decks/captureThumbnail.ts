@@ -3,6 +3,7 @@ import { PixelRatio, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { Size } from '@/scene/types';
+import { renderImage } from '@/services/renderImage';
 
 const JPEG_QUALITY = 0.95;
 const JPEG_START_OF_SCAN_MARKER = '\xFF\xDA';
@@ -28,10 +29,8 @@ export async function captureThumbnail(slideView: View, size: Size): Promise<str
   });
   if (isBlankJpeg(dataUri, size.width * size.height * PixelRatio.get() ** 2)) return null;
 
-  const context = ImageManipulator.manipulate(dataUri);
-  const image = await context.renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  image.release();
-  context.release();
+  const { uri } = await renderImage(ImageManipulator.manipulate(dataUri), (image) =>
+    image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+  );
   return uri;
 }

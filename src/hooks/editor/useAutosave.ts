@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { runInBackground } from '@/store/backgroundTask';
-import { deleteUnreferencedPhotos } from '@/store/photoCleanup';
+import { deleteUnreferencedPhotos } from '@/store/fileCleanup';
 
 import { useAppContainer } from '../useAppContainer';
 import { useEditorStores, useSaveStore } from './useEditorStores';

@@ -8,12 +8,16 @@ import { useAppContainer } from '../useAppContainer';
 export function useResumePhotoPick(
   navigationRef: NavigationContainerRef<ReactNavigation.RootParamList>
 ): () => void {
-  const { photoPickRecovery } = useAppContainer();
+  const { photoPickRecovery, services } = useAppContainer();
 
   async function openRecoveredPick(): Promise<void> {
     const pick = await photoPickRecovery.recoverPick();
-    if (!pick) return;
-    navigationRef.navigate('Editor', { deckId: pick.deckId, slideIndex: pick.slideIndex });
+    if (pick) {
+      navigationRef.navigate('Editor', { deckId: pick.deckId, slideIndex: pick.slideIndex });
+    } else {
+      // A recovered image is one of these files, so they cannot be deleted any earlier.
+      await services.photos.deleteTemporaryFiles();
+    }
   }
 
   return () => runInBackground('resume photo pick', openRecoveredPick());

@@ -9,3 +9,13 @@ it('consumes a press, so that the navigator does not also go back', () => {
 
   expect(handlePress()).toBe(true);
 });
+
+it('removes the native subscription with the listener', () => {
+  const subscription = { remove: jest.fn() };
+  jest.spyOn(BackHandler, 'addEventListener').mockReturnValue(subscription);
+  const removeListener = deviceBackButton.addPressListener(jest.fn());
+
+  removeListener();
+
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
+});

@@ -24,3 +24,13 @@ it('reports a lost connection to the listener', () => {
 
   expect(listener).toHaveBeenCalledWith(false);
 });
+
+it('removes the native subscription with the listener', () => {
+  const subscription = { remove: jest.fn() };
+  addNetworkStateListener.mockReturnValue(subscription);
+  const removeListener = deviceNetwork.addOnlineListener(jest.fn());
+
+  removeListener();
+
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
+});

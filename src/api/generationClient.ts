@@ -38,7 +38,7 @@ async function streamSlides(
     parseAs: 'stream',
     signal: request.signal,
   });
-  // An unhandled server error has code `unavailable`, whose message also blames the app store.
+  // Status 500 also has code `unavailable`, but reports an unexpected error and not an outage.
   if (response.status === 500) {
     throw new GenerationError('server', 'The server returned status 500');
   }

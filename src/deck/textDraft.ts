@@ -45,8 +45,8 @@ export function getAdjacentTarget(
   const targets = listEditableFields(layout).flatMap((field) =>
     draft[field].map((_, index) => ({ field, index }))
   );
-  const position = targets.findIndex(
+  const targetIndex = targets.findIndex(
     ({ field, index }) => field === target.field && index === target.index
   );
-  return targets[position + step] ?? null;
+  return targets[targetIndex + step] ?? null;
 }

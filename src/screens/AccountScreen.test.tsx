@@ -10,7 +10,12 @@ jest.useFakeTimers();
 
 async function renderAccount({ reminderPermission = 'granted', billingState = 'free' } = {}) {
   const documents = [{ deck: buildDeck(), slides: [buildSlide()] }];
-  const services = await renderHome({ billingState, documents, generationsUsed: 1, reminderPermission });
+  const services = await renderHome({
+    billingState,
+    documents,
+    generationsUsed: 1,
+    reminderPermission,
+  });
   await openTab('Account');
   return services;
 }

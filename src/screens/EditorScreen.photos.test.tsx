@@ -1,4 +1,4 @@
-import {  screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildSlide } from '@/testing/builders';
 import { mountApp, pressButton, pressButtonTwice, renderHome } from '@/testing/renderApp';

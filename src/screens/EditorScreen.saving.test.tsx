@@ -1,6 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
-
 
 import { failAllTransactions } from '@/testing/databaseFaults';
 import { changeText, pressButton } from '@/testing/renderApp';
@@ -15,7 +14,6 @@ let loadStoredDocument;
 jest.useFakeTimers();
 
 beforeEach(async () => {
-  
   ({ services, loadStoredDocument } = await renderEditor({ billingState: 'pro' }));
   await typeText('Heading', 'Typed');
 });

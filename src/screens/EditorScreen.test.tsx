@@ -3,7 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { GenerationError } from '@/api/generationError';
 import { buildSlide } from '@/testing/builders';
 import { failNextQuery } from '@/testing/databaseFaults';
-import { changeText, openTab, pressButton, pressButtonTwice, pressControl } from '@/testing/renderApp';
+import {
+  changeText,
+  openTab,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+} from '@/testing/renderApp';
 import { renderEditor } from '@/testing/renderEditor';
 import { openDeck } from '@/testing/renderMyDecks';
 
@@ -137,7 +143,10 @@ describe('Regenerate', () => {
     await regenerateDeck();
 
     expect(await screen.findByText('Slide 1 of 6')).toBeOnTheScreen();
-    expect((await loadStoredDocument()).deck).toMatchObject({ title: deck.title, generationCount: 2 });
+    expect((await loadStoredDocument()).deck).toMatchObject({
+      title: deck.title,
+      generationCount: 2,
+    });
   });
 
   it('retains the same topic typed on Home', async () => {

@@ -3,7 +3,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { GenerationError } from '@/api/generationError';
 import { buildGeneratedSlides } from '@/testing/builders';
 import { failNextTransaction } from '@/testing/databaseFaults';
-import { changeText, openTab, pressButton, pressButtonTwice, pressControl, renderApp } from '@/testing/renderApp';
+import {
+  changeText,
+  openTab,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  renderApp,
+} from '@/testing/renderApp';
 import { confirmDeletion, selectMenuItem, submitRename } from '@/testing/renderMyDecks';
 import { createTestServices, openDeckRepository } from '@/testing/testServices';
 

@@ -1,9 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { failNextQuery, failNextTransaction } from '@/testing/databaseFaults';
-import { buildFailedDocument, buildNumberedDocuments, buildTitledDocument } from '@/testing/deckDocuments';
+import {
+  buildFailedDocument,
+  buildNumberedDocuments,
+  buildTitledDocument,
+} from '@/testing/deckDocuments';
 import { changeText, openTab, pressButton, renderApp, renderHome } from '@/testing/renderApp';
-import { confirmDeletion, getDeckTitles, renderMyDecks, selectMenuItem } from '@/testing/renderMyDecks';
+import {
+  confirmDeletion,
+  getDeckTitles,
+  renderMyDecks,
+  selectMenuItem,
+} from '@/testing/renderMyDecks';
 import { createTestServices, openDeckRepository } from '@/testing/testServices';
 
 beforeEach(() => jest.useFakeTimers());

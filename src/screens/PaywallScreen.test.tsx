@@ -1,6 +1,12 @@
-import {  screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, pressButtonTwice, pressControl, renderHome } from '@/testing/renderApp';
+import {
+  openTab,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  renderHome,
+} from '@/testing/renderApp';
 import { setBillingState } from '@/testing/systemEvents';
 
 async function renderPaywall(billingState) {
@@ -110,7 +116,7 @@ it('suggests Restore when the store does not confirm a purchase', async () => {
 it('starts one purchase for a double tap on Subscribe', async () => {
   const { billing } = await renderPaywall('free');
   jest.spyOn(billing, 'purchase');
-  
+
   await pressButtonTwice('Subscribe');
 
   expect(billing.purchase).toHaveBeenCalledTimes(1);

@@ -1,9 +1,4 @@
-import {
-  ImageManipulator,
-  SaveFormat,
-  
-  type ImageRef,
-} from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   launchCameraAsync,

@@ -11,9 +11,9 @@ import { createConnectivityStore, type ConnectivityStore } from './connectivityS
 import { createDeckListStore, type DeckListStore } from './deckListStore';
 import { PhotoPickRecovery } from './editor/photoPickRecovery';
 import { loadEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { deleteUnreferencedPhotos } from './fileCleanup';
 import { createGenerationStore, type GenerationStore } from './generationStore';
 import { createPaywallStore, type PaywallStore } from './paywallStore';
-import { deleteUnreferencedPhotos } from './fileCleanup';
 import { createReminderStore, type ReminderStore } from './reminderStore';
 import { loadSettingsStore, type SettingsStore } from './settingsStore';
 import { createSheetStore, type SheetStore } from './sheetStore';

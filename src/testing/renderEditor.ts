@@ -1,7 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-
-
 import { buildDeck, buildSlide } from './builders';
 import { changeText, openTab, pressButton, renderApp } from './renderApp';
 import { openDeck } from './renderMyDecks';
@@ -37,4 +35,3 @@ export function fireInputEvent(label, eventName, nativeEvent = {}) {
   const input = screen.getByLabelText(label);
   return act(async () => fireEvent(input, eventName, { nativeEvent, preventDefault() {} }));
 }
-

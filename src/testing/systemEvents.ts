@@ -1,7 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-
 export async function setBillingState(services, billingState) {
   await act(async () => services.billing.stateStore.setState(billingState));
 }

@@ -4,7 +4,6 @@ import { DECK_STYLES, SLIDE_LAYOUTS } from '@/deck/types';
 import { loadAppContainer } from '@/store/appContainer';
 import { buildDeck, buildSlide } from '@/testing/builders';
 import { failAllTransactions } from '@/testing/databaseFaults';
-import { changeText } from '@/testing/renderApp';
 import { createTestServices } from '@/testing/testServices';
 
 import { loadEditorStores } from './editorStores';

@@ -12,7 +12,13 @@ async function openEditor() {
   const container = await loadAppContainer(services);
   const { documentStore, saveStore } = await loadEditorStores(deck.id, container);
   const loadStoredDocument = () => container.deckRepository.loadDocument(deck.id);
-  return { deck, services, loadStoredDocument, ...documentStore.getState(), ...saveStore.getState() };
+  return {
+    deck,
+    services,
+    loadStoredDocument,
+    ...documentStore.getState(),
+    ...saveStore.getState(),
+  };
 }
 
 it('does not change updatedAt when nothing was edited', async () => {
@@ -45,7 +51,10 @@ it('stores the edit of a failed write with a write that overlaps it', async () =
   const results = await Promise.all([firstSave, saveChanges()]);
 
   expect(results).toEqual([false, true]);
-  expect((await loadStoredDocument()).slides.map((slide) => slide.layout)).toEqual(['quote', 'closing']);
+  expect((await loadStoredDocument()).slides.map((slide) => slide.layout)).toEqual([
+    'quote',
+    'closing',
+  ]);
 });
 
 it('stores an undo that happens while the edit is being written', async () => {

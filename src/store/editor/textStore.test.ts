@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildDeck, buildSlide } from '@/testing/builders';
-import { changeText } from '@/testing/renderApp';
 
 import { createDocumentStore, getCurrentSlide } from './documentStore';
 import { createTextStore } from './textStore';

@@ -124,6 +124,10 @@ describe('invalid response', () => {
     ['malformed JSON', 'event: slide\ndata: {"layout":\n\n'],
     ['an unknown layout', formatEvent('slide', { ...SLIDES[0], layout: 'chart', position: 0 })],
     ['six points', formatEvent('slide', { ...SLIDES[1], points: [...'abcdef'], position: 1 })],
+    [
+      'a heading over its limit',
+      formatEvent('slide', { ...SLIDES[0], heading: 'a'.repeat(91), position: 0 }),
+    ],
     ['a position out of range', formatEvent('slide', { ...SLIDES[0], position: 6 })],
     ['a missing slide', [...SLIDE_EVENTS.slice(1), COMPLETE_EVENT].join('')],
     ['a captive portal page', '<html>Sign in</html>', 'text/html'],

@@ -12,6 +12,7 @@ it.each([
   ['heading', ['می\u200Cخواهم 👩‍👩‍👧'], 'می\u200Cخواهم 👩‍👩‍👧'],
   ['statValue', ['1234567890👩‍👩‍👧'], '1234567890'],
   ['points', ['One', ' ', 'x'.repeat(121)], ['One', 'x'.repeat(120)]],
+  ['points', [...'abcdef'], [...'abcde']],
   ['speakerNotes', ['First\r\n\r\nSecond\n'], 'First\n\nSecond'],
 ])('stores %s typed as %j', (field, typedTexts, expectedValue) => {
   const slide = buildSlide({ subheading: 'Shade' });

@@ -12,6 +12,7 @@ import {
   renderApp,
 } from '@/testing/renderApp';
 import { confirmDeletion, selectMenuItem, submitRename } from '@/testing/renderMyDecks';
+import { setBillingState } from '@/testing/systemEvents';
 import { createTestServices, openDeckRepository } from '@/testing/testServices';
 
 const TOPIC = 'How volcanoes form';
@@ -64,6 +65,17 @@ async function queryStoredDecks() {
   return connection.getAllAsync('SELECT status, slideCount FROM decks', []);
 }
 
+it.each([
+  ['free', null],
+  ['pro', 'AppStore dev-pro:test-subscription'],
+])('in billing state %s, sends purchaseProof %j', async (billingState, expectedProof) => {
+  await setBillingState(services, billingState);
+
+  await pressButton('Generate');
+
+  expect(pendingRequests[0].purchaseProof).toBe(expectedProof);
+});
+
 describe('progress', () => {
   beforeEach(() => pressButton('Generate'));
 
@@ -100,6 +112,14 @@ describe('success', () => {
     await resolveRequest();
 
     expect(await queryStoredDecks()).toEqual([{ status: 'ready', slideCount: 10 }]);
+  });
+
+  it('clears the topic on Home', async () => {
+    await pressButton('Generate');
+
+    await resolveRequest();
+
+    expect(screen.getByLabelText('Topic', { includeHiddenElements: true })).toHaveDisplayValue('');
   });
 
   it('uses one generation', async () => {

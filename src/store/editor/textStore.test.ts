@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildDeck, buildSlide } from '@/testing/builders';
+import { buildDeck, buildPoints, buildSlide } from '@/testing/builders';
 
 import { createDocumentStore, getCurrentSlide } from './documentStore';
 import { createTextStore } from './textStore';
@@ -98,4 +98,12 @@ it('ignores events from a point that has been removed', () => {
 
   expect(textStore.getState().target).toEqual(FIRST_POINT);
   expect(getSlide().points).toEqual(['One']);
+});
+
+it('adds no input for a sixth point', () => {
+  typeTexts(FIRST_POINT, buildPoints(5).join('\n'));
+
+  textStore.getState().addPoint();
+
+  expect(textStore.getState().draft.points).toEqual(buildPoints(5));
 });

@@ -82,10 +82,22 @@ module.exports = defineConfig([
             ...layerZones,
             {
               target: ['index.ts', 'src', 'modules'],
-              from: ['dev', 'e2e', 'scripts', 'src/testing'],
+              from: ['dev/**', 'e2e/**', 'scripts/**', 'src/**/testing/**'],
               message: 'Production code must not import development or test code.',
             },
+            {
+              target: LAYERS.flat().map((directory) => `src/${directory}`),
+              from: ['src/App.*', 'src/navigation/*.tsx'],
+              message: 'Only the entry point imports the app and its navigators.',
+            },
           ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+          message: 'The app has no browser branch. Pass a stand-in from dev/ instead.',
         },
       ],
       'no-restricted-globals': [

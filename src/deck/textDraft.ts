@@ -35,6 +35,13 @@ export function truncateDraftField(draft: TextDraft, field: SlideField): TextDra
   return isTruncated ? { ...draft, [field]: texts } : draft;
 }
 
+/** Converts `slideTarget`, whose index skips blank points as the slide does, to its input. */
+export function findDraftTarget(draft: TextDraft, slideTarget: TextTarget): TextTarget {
+  const { field } = slideTarget;
+  const drawnIndices = draft[field].flatMap((text, index) => (text.trim() === '' ? [] : index));
+  return { field, index: drawnIndices[slideTarget.index] ?? 0 };
+}
+
 /** Returns the input before (-1) or after (1) `target` in reading order, or null at either end. */
 export function getAdjacentTarget(
   draft: TextDraft,

@@ -12,8 +12,8 @@ import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { DefaultStyleRow } from '@/components/account/DefaultStyleRow';
 import { DeleteDecksRow } from '@/components/account/DeleteDecksRow';
-import { PlanCard } from '@/components/account/PlanCard';
 import { ReminderRow } from '@/components/account/ReminderRow';
+import { SubscriptionSummary } from '@/components/account/SubscriptionSummary';
 import { LanguageRow } from '@/components/pickers/LanguageRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -33,7 +33,7 @@ export function AccountScreen(): ReactElement {
     <Screen hasTabBar>
       <TitleBar prefix="Your" emphasis="account" />
       <ScrollView contentContainerStyle={styles.content}>
-        <PlanCard
+        <SubscriptionSummary
           isPro={account.isPro}
           term={account.term}
           generationsUsed={account.generationsUsed}

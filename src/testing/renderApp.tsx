@@ -39,6 +39,7 @@ export async function renderHome(serviceOptions) {
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+  expect([screen.toJSON()].flat().flatMap(findUnwrappedStrings)).toEqual([]);
 }
 
 export function pressButton(name) {

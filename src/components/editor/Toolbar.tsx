@@ -18,7 +18,8 @@ import { getCurrentSlide } from '@/store/editor/documentStore';
 
 import { ToolButton } from './ToolButton';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+/** A double tap on Duplicate makes one copy. */
+const DUPLICATE_DEBOUNCE_MS = 400;
 
 export function Toolbar(): ReactElement {
   const slideCount = useDocumentStore((state) => state.document.slides.length);
@@ -26,7 +27,7 @@ export function Toolbar(): ReactElement {
   const duplicateSlide = useDocumentStore((state) => state.duplicateSlide);
   const openPanel = usePanelStore((state) => state.openPanel);
   const showToast = useToastStore((state) => state.showToast);
-  const duplicateOnce = useDebouncedCallback(duplicateSlide, DOUBLE_TAP_INTERVAL_MS, {
+  const duplicateOnce = useDebouncedCallback(duplicateSlide, DUPLICATE_DEBOUNCE_MS, {
     leading: true,
     trailing: false,
   });

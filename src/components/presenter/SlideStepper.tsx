@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { DeckDocument } from '@/deck/types';
 import { buildSlideScene } from '@/scene/buildSlideScene';
+import { isFooterField } from '@/scene/footerFields';
 
 /** A tap in this fraction of the width, from the left edge, goes back. Any other tap advances. */
 const PREVIOUS_ZONE_RATIO = 1 / 3;
@@ -14,7 +15,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** Returns the slide's position and the text that its layout shows, without the footer. */
 function describeSlide({ deck, slides }: DeckDocument, slideIndex: number): string {
   const paragraphs = buildSlideScene(slides[slideIndex], deck, slideIndex + 1)
-    .textBoxes.filter(({ field }) => field !== 'deckTitle' && field !== 'slideNumber')
+    .textBoxes.filter(({ field }) => !isFooterField(field))
     .flatMap((textBox) => textBox.paragraphs);
   return `${slideIndex + 1} of ${slides.length}: ${paragraphs.join(', ')}`;
 }

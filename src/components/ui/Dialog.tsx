@@ -79,7 +79,7 @@ export function Dialog({
                   </AppText>
                 )}
                 {children}
-              </ScrollView>{' '}
+              </ScrollView>
               <View style={styles.buttons}>
                 <Button
                   variant="secondary"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SlideText } from '@/components/slide/SlideText';
 import type { SlideField, TextTarget } from '@/deck/slideText';
 import type { EditorScenes } from '@/hooks/editor/useCurrentScenes';
+import { isFooterField } from '@/scene/footerFields';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { getEditButtonLabel } from '../labels';
@@ -29,7 +30,7 @@ export function SlideTextButtons({ scenes, scale, omittedField, onPress }: Props
     <>
       {promptScene.textBoxes.map((box, boxIndex) => {
         const { field } = box;
-        if (field === 'deckTitle' || field === 'slideNumber' || field === omittedField) return null;
+        if (isFooterField(field) || field === omittedField) return null;
         const { paragraphs } = scene.textBoxes[boxIndex];
         const frames = getParagraphFrames(box);
         const otherFrames = [...frames, ...boxFrames.filter((frame) => frame !== box.frame)];

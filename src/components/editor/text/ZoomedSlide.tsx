@@ -4,12 +4,14 @@ import Animated from 'react-native-reanimated';
 
 import { SlideView } from '@/components/slide/SlideView';
 import { getTargetKey, type TextTarget } from '@/deck/slideText';
+import { findDraftTarget } from '@/deck/textDraft';
 import { useCurrentScenes } from '@/hooks/editor/useCurrentScenes';
 import type { InputRegistry } from '@/hooks/editor/useDraftInput';
 import { useTextStore } from '@/hooks/editor/useEditorStores';
 import { useZoomAnimation } from '@/hooks/editor/useZoomAnimation';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { usePhotoSourceUri } from '@/hooks/usePhotoSourceUri';
+import { isFooterField } from '@/scene/footerFields';
 import { SLIDE_HEIGHT, SLIDE_WIDTH } from '@/scene/types';
 import { boxShadows, SCREEN_MARGIN } from '@/theme';
 
@@ -84,11 +86,13 @@ export function ZoomedSlide({ target, inputs }: Props): ReactElement {
               scenes={scenes}
               scale={scale}
               omittedField={target.field}
-              onPress={(pressedTarget) => handlePress(() => requestFocus(pressedTarget))}
+              onPress={(pressedTarget) =>
+                handlePress(() => requestFocus(findDraftTarget(draft, pressedTarget)))
+              }
             />
           </View>
           {scene.textBoxes.map(({ field, ...text }) =>
-            field === 'deckTitle' || field === 'slideNumber' ? null : (
+            isFooterField(field) ? null : (
               <FieldEditor
                 key={field}
                 field={field}

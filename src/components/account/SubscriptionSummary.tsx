@@ -26,7 +26,12 @@ interface Props {
   onUpgrade: () => void;
 }
 
-export function PlanCard({ isPro, term, generationsUsed, onUpgrade }: Props): ReactElement {
+export function SubscriptionSummary({
+  isPro,
+  term,
+  generationsUsed,
+  onUpgrade,
+}: Props): ReactElement {
   const termLabel =
     term && `${TERM_LABELS[term.type]} ${dayjs(term.endDate).format('D MMMM YYYY')}`;
 

@@ -35,6 +35,12 @@ export async function renderHome(serviceOptions) {
   return services;
 }
 
+/** React Native rejects a string outside `Text`, but the test renderer and the browser do not. */
+function findUnwrappedStrings(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findUnwrappedStrings);
+}
+
 /** Waits for the control with this role and accessible name, presses it and flushes updates. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });

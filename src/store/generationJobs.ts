@@ -12,10 +12,13 @@ export interface GenerationJob {
   onCancel?(): Promise<void>;
 }
 
-/** Returns the job that writes the first slides of a new or failed `deck`. */
-export function createInitialJob(deck: Deck, deckRepository: DeckRepository): GenerationJob {
+function createFirstGenerationJob(
+  deck: Deck,
+  deckRepository: DeckRepository,
+  { isRetry }: { isRetry: boolean }
+): GenerationJob {
   // Once a deck is listed in My Decks as failed, cancelling a retry must not remove it.
-  let hasFailed = deck.status === 'failed';
+  let hasFailed = isRetry;
 
   const saveStatus = (status: Deck['status']): Promise<void> =>
     deckRepository.saveDocument({ deck: { ...deck, status }, slides: [] });
@@ -33,9 +36,14 @@ export function createInitialJob(deck: Deck, deckRepository: DeckRepository): Ge
   };
 }
 
+/** Returns the job for a `deck` that is not stored yet. */
+export function createInitialJob(deck: Deck, deckRepository: DeckRepository): GenerationJob {
+  return createFirstGenerationJob(deck, deckRepository, { isRetry: false });
+}
+
 /** Returns the job for a `deck` that My Decks lists as failed, whatever its stored `status`. */
 export function createRetryJob(deck: Deck, deckRepository: DeckRepository): GenerationJob {
-  return createInitialJob({ ...deck, status: 'failed' }, deckRepository);
+  return createFirstGenerationJob(deck, deckRepository, { isRetry: true });
 }
 
 /** Returns a job that stores nothing itself, so a failure leaves the existing slides intact. */

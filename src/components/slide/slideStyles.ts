@@ -1,5 +1,6 @@
 import type { TextProps, TextStyle, ViewStyle } from 'react-native';
 
+import { JUSTIFY_CONTENT } from '@/scene/anchors';
 import { FONT_FACES } from '@/scene/fonts';
 import type { Frame, SceneText } from '@/scene/types';
 
@@ -9,8 +10,6 @@ export const SLIDE_TEXT_PROPS = {
   textBreakStrategy: 'simple',
   lineBreakStrategyIOS: 'hangul-word',
 } satisfies TextProps;
-
-const JUSTIFY_CONTENT = { top: 'flex-start', middle: 'center', bottom: 'flex-end' } as const;
 
 /** Positions `frame` in a left-to-right parent. `scale` is the drawn width over `SLIDE_WIDTH`. */
 export function getFrameStyle(frame: Frame, scale: number): ViewStyle {

@@ -1,3 +1,4 @@
+import { JUSTIFY_CONTENT } from '@/scene/anchors';
 import { getBulletMarker } from '@/scene/bullets';
 import { formatSvgPath } from '@/scene/quoteMark';
 import {
@@ -12,8 +13,6 @@ import {
 
 import { escapeMarkup } from '../escapeMarkup';
 import { buildFillCss, buildFontCss, buildFrameCss } from './css';
-
-const JUSTIFY_CONTENT = { top: 'flex-start', middle: 'center', bottom: 'flex-end' };
 
 export function buildPageHtml(scene: SlideScene, photoBase64: string | null): string {
   const background = buildFillCss(scene.background, { width: SLIDE_WIDTH, height: SLIDE_HEIGHT });

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 
@@ -49,7 +47,6 @@ for (const [alpha, expectedName] of [
   test(`a PNG with alpha ${alpha} retains it in the exported ${expectedName}`, async ({
     app,
     editor,
-    page,
   }) => {
     const background = { r: 255, g: 0, b: 0, alpha };
     const buffer = await sharp({ create: { width: 400, height: 300, channels: 4, background } })
@@ -57,11 +54,10 @@ for (const [alpha, expectedName] of [
       .toBuffer();
     await app.selectDevOption('Pro');
     await editor.addPhoto({ name: 'logo.png', mimeType: 'image/png', buffer });
-    const downloadEvent = page.waitForEvent('download');
 
-    await app.getButton('Export').click();
+    const { bytes } = await app.exportPptx();
 
-    const entries = unzipSync(readFileSync(await (await downloadEvent).path()));
+    const entries = unzipSync(bytes);
     const { isOpaque } = await sharp(entries[`ppt/media/${expectedName}`]).stats();
     expect(isOpaque).toBe(alpha === 1);
   });

@@ -1,27 +1,15 @@
-import { readFileSync } from 'node:fs';
-
 import { readPptx } from '@/export/testing/readPptx';
 
 import { expect, test } from './support/fixtures';
-
-/** Presses `buttonName`, and returns the file that the share sheet's stand-in downloads. */
-async function downloadPptx(app, buttonName) {
-  const downloadEvent = app.page.waitForEvent('download');
-  await app.getButton(buttonName).click();
-  const download = await downloadEvent;
-  return {
-    fileName: download.suggestedFilename(),
-    ...readPptx(readFileSync(await download.path())),
-  };
-}
 
 test('acceptance 10: a Pro user exports a .pptx with 6 slides', async ({ app }) => {
   await app.selectDevOption('Pro');
   await app.generateDeck({ topic: 'R&D plan 2027/28', length: 'Short' });
 
-  const presentation = await downloadPptx(app, 'Export');
+  const { fileName, bytes } = await app.exportPptx();
 
-  expect(presentation.fileName).toBe('R&D plan 2027-28.pptx');
+  const presentation = readPptx(bytes);
+  expect(fileName).toBe('R&D plan 2027-28.pptx');
   expect(presentation.slides).toHaveLength(6);
   expect(presentation.slides[0].title).toBe('R&D plan 2027/28');
 });

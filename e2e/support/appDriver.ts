@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
 
 import { API_PORT } from './ports';
@@ -95,6 +97,14 @@ export class AppDriver {
     if (accent) await this.getRadio(accent).click();
     if (language) await this.selectLanguage(language);
     await this.getButton('Generate').click();
+  }
+
+  /** Presses Export, and returns the file that the share sheet's stand-in downloads. */
+  async exportPptx() {
+    const downloadEvent = this.page.waitForEvent('download');
+    await this.getButton('Export').click();
+    const download = await downloadEvent;
+    return { fileName: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
   }
 
   /** Generates a deck from Home, and waits for the editor. */

@@ -65,7 +65,7 @@ async function readDeck(deckPath: string): Promise<z.infer<typeof deckSchema>> {
   }
 }
 
-/** Returns the photo as the app stores one: an upright JPEG of limited size, without metadata. */
+/** Returns an upright JPEG of limited size, without metadata. Transparent pixels become white. */
 async function readPhoto(photoPath: string): Promise<Uint8Array> {
   try {
     return await sharp(photoPath)
